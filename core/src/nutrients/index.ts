@@ -1,0 +1,2 @@
+export * from './nutrients.ts';
+export * from './units.ts';
