@@ -1,0 +1,3 @@
+import type { RiskAssessment } from './assessment.ts';
+
+export const noKnownRiskAssessments: readonly RiskAssessment[] = [];
