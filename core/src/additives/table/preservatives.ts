@@ -53,6 +53,7 @@ export const preservatives: AdditiveRowsByFunction = {
     ['E263', 'Acetato de calcio', 'Calcium acetate'],
     ['E265', 'Ácido dehidroacético', 'Dehydroacetic acid'],
     ['E266', 'Dehidroacetato de sodio', 'Sodium dehydroacetate'],
+    ['E267', 'Vinagre tamponado', 'Buffered vinegar'],
     ['E280', 'Ácido propiónico', 'Propionic acid'],
     ['E281', 'Propionato de sodio', 'Sodium propionate'],
     ['E282', 'Propionato de calcio', 'Calcium propionate', 'propionato'],
