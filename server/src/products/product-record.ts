@@ -1,0 +1,95 @@
+import type { Product } from '@pilas/core/api';
+import { analyzerVersion, assessProduct, type ProductFacts } from '@pilas/core/product';
+import type { ScoringRules } from '@pilas/core/scoring';
+
+/** Everything that is stored about a product and is not derived: its label facts and their origin. */
+export interface ProductRecord
+  extends
+    ProductFacts,
+    Pick<
+      Product,
+      | 'barcode'
+      | 'name'
+      | 'brand'
+      | 'quantity'
+      | 'servingSize'
+      | 'imageUrl'
+      | 'preparation'
+      | 'hasUnmoderatedIngredients'
+      | 'source'
+      | 'attribution'
+      | 'status'
+      | 'moderatedAt'
+    > {}
+
+const columnsByField = {
+  barcode: 'barcode',
+  name: 'name',
+  brand: 'brand',
+  categoryId: 'category_id',
+  quantity: 'quantity',
+  servingSize: 'serving_size',
+  imageUrl: 'image_url',
+  isLiquid: 'is_liquid',
+  preparation: 'preparation',
+  nutrients: 'nutrients',
+  ingredientsText: 'ingredients_text',
+  hasUnmoderatedIngredients: 'has_unmoderated_ingredients',
+  declaredTags: 'declared_tags',
+  source: 'source',
+  attribution: 'attribution',
+  status: 'status',
+  moderatedAt: 'moderated_at',
+} satisfies Record<keyof ProductRecord, string>;
+
+const recordFields = Object.keys(columnsByField) as (keyof ProductRecord)[];
+
+export const recordColumns = Object.values(columnsByField);
+export const derivedColumns = ['assessment', 'score', 'analyzer_version', 'rules_version'];
+
+/** The SQL expression that formats a timestamptz column as `Date.prototype.toISOString` does. */
+function selectTimestamp(column: string): string {
+  return `to_char(${column} AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
+function selectField(field: keyof ProductRecord): string {
+  const column = columnsByField[field];
+  return `${field === 'moderatedAt' ? selectTimestamp(column) : column} AS "${field}"`;
+}
+
+/** The select list whose rows are `ProductRecord`s. */
+export const recordSelectList = recordFields.map(selectField).join(', ');
+
+/** The select list whose rows are `ProductRow`s. */
+export const productSelectList = [
+  ...recordFields.filter((field) => field !== 'nutrients' && field !== 'declaredTags').map(selectField),
+  `${selectTimestamp('created_at')} AS "createdAt"`,
+  `${selectTimestamp('updated_at')} AS "updatedAt"`,
+  'assessment',
+].join(', ');
+
+type Assessment = ReturnType<typeof assessProduct>;
+export type ProductRow = Omit<Product, keyof Assessment> & { assessment: Assessment };
+
+export function toProduct({ assessment, ...fields }: ProductRow): Product {
+  return Object.assign(fields, assessment);
+}
+
+/** Assesses `record` and returns the values of `derivedColumns`. */
+export function deriveColumnValues(record: ProductRecord, rules: ScoringRules) {
+  const assessment = assessProduct(record, rules);
+  const { scoreResult } = assessment;
+  return {
+    assessment,
+    score: scoreResult.status === 'scored' ? scoreResult.score : null,
+    analyzer_version: analyzerVersion,
+    rules_version: rules.version,
+  };
+}
+
+/** Returns the values of `recordColumns` and `derivedColumns`, for `json_populate_recordset`. */
+export function toColumnValues(record: ProductRecord, rules: ScoringRules): Record<string, unknown> {
+  const values: Record<string, unknown> = deriveColumnValues(record, rules);
+  for (const field of recordFields) values[columnsByField[field]] = record[field];
+  return values;
+}

@@ -1,0 +1,114 @@
+import type { Product } from '@pilas/core/api';
+import type { Queryable } from '../database/pool.ts';
+import { getCurrentScoringRules } from '../reference-data/scoring-rules-repository.ts';
+import {
+  derivedColumns,
+  productSelectList,
+  recordColumns,
+  recordSelectList,
+  toColumnValues,
+  toProduct,
+  type ProductRecord,
+  type ProductRow,
+} from './product-record.ts';
+
+export type { ProductRecord };
+
+export interface ImportCounts {
+  inserted: number;
+  updated: number;
+  unchanged: number;
+  /** Stored rows that a contributor or a moderator has changed. */
+  protected: number;
+}
+
+const writtenColumns = [...recordColumns, ...derivedColumns];
+
+function listColumns(table: string, columns: string[]): string {
+  return columns.map((column) => `${table}.${column}`).join(', ');
+}
+
+/** Inserts or replaces the rows of the relation `incoming`, in the order that prevents deadlocks. */
+const upsertSql = `
+  INSERT INTO products (${writtenColumns.join(', ')})
+  SELECT ${writtenColumns.join(', ')} FROM incoming ORDER BY barcode
+  ON CONFLICT (barcode) DO UPDATE
+  SET (${writtenColumns.join(', ')}, updated_at) = (${listColumns('excluded', writtenColumns)}, now())`;
+
+const incomingSql = 'incoming AS (SELECT * FROM json_populate_recordset(NULL::products, $1))';
+
+const isImportableSql = `(products.source = 'curated' AND products.moderated_at IS NULL AND products.status = 'published')`;
+
+/** Returns the product that the API shows, or null if it is unknown or rejected. */
+export async function findProduct(database: Queryable, barcode: string): Promise<Product | null> {
+  const { rows } = await database.query<ProductRow>({
+    name: 'find-product',
+    text: `SELECT ${productSelectList} FROM products WHERE barcode = $1 AND status <> 'rejected'`,
+    values: [barcode],
+  });
+  return rows[0] ? toProduct(rows[0]) : null;
+}
+
+/** Returns the stored facts, also of a rejected product. `forUpdate` locks the row until the transaction ends. */
+export async function findProductRecord(
+  database: Queryable,
+  barcode: string,
+  { forUpdate = false } = {},
+): Promise<ProductRecord | null> {
+  const { rows } = await database.query<ProductRecord>(
+    `SELECT ${recordSelectList} FROM products WHERE barcode = $1 ${forUpdate ? 'FOR NO KEY UPDATE' : ''}`,
+    [barcode],
+  );
+  return rows[0] ?? null;
+}
+
+/** Assesses `record` with the current rules, and inserts it or replaces the stored product. */
+export async function saveProduct(database: Queryable, record: ProductRecord): Promise<Product> {
+  const rules = await getCurrentScoringRules(database);
+  const { rows } = await database.query<ProductRow>(
+    `WITH ${incomingSql} ${upsertSql} RETURNING ${productSelectList}`,
+    [JSON.stringify([toColumnValues(record, rules)])],
+  );
+  if (!rows[0]) throw new Error('The product upsert returned no row');
+  return toProduct(rows[0]);
+}
+
+/** Sets the status to rejected, which removes the product from the API. Returns false if it is unknown. */
+export async function hideProduct(database: Queryable, barcode: string): Promise<boolean> {
+  const { rowCount } = await database.query(
+    `UPDATE products SET status = 'rejected', moderated_at = now(), updated_at = now() WHERE barcode = $1`,
+    [barcode],
+  );
+  return rowCount === 1;
+}
+
+/**
+ * Assesses and stores `records` atomically, except over community or moderated products and equal facts.
+ * Of several records with one barcode the last is used, and the others count as unchanged.
+ */
+export async function importProducts(database: Queryable, records: ProductRecord[]): Promise<ImportCounts> {
+  const rules = await getCurrentScoringRules(database);
+  const uniqueRecords = [...new Map(records.map((record) => [record.barcode, record])).values()];
+  const { rows } = await database.query<Omit<ImportCounts, 'unchanged'>>(
+    `WITH ${incomingSql},
+     written AS (
+       ${upsertSql}
+       WHERE ${isImportableSql}
+         AND (${listColumns('products', recordColumns)}) IS DISTINCT FROM (${listColumns('excluded', recordColumns)})
+       -- xmax is 0 in an inserted row, and holds the upsert's lock in an updated one.
+       RETURNING xmax = 0 AS is_inserted
+     )
+     SELECT
+       count(*) FILTER (WHERE is_inserted)::integer AS inserted,
+       count(*) FILTER (WHERE NOT is_inserted)::integer AS updated,
+       (SELECT count(*)::integer FROM products WHERE barcode = ANY($2) AND NOT ${isImportableSql}) AS protected
+     FROM written`,
+    [
+      JSON.stringify(uniqueRecords.map((record) => toColumnValues(record, rules))),
+      uniqueRecords.map(({ barcode }) => barcode),
+    ],
+  );
+  const [counts] = rows;
+  if (!counts) throw new Error('The product import returned no counts');
+  return { ...counts, unchanged: records.length - counts.inserted - counts.updated - counts.protected };
+}
