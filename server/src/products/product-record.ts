@@ -3,24 +3,22 @@ import { analyzerVersion, assessProduct, type ProductFacts } from '@pilas/core/p
 import type { ScoringRules } from '@pilas/core/scoring';
 
 /** Everything that is stored about a product and is not derived: its label facts and their origin. */
-export interface ProductRecord
-  extends
-    ProductFacts,
-    Pick<
-      Product,
-      | 'barcode'
-      | 'name'
-      | 'brand'
-      | 'quantity'
-      | 'servingSize'
-      | 'imageUrl'
-      | 'preparation'
-      | 'hasUnmoderatedIngredients'
-      | 'source'
-      | 'attribution'
-      | 'status'
-      | 'moderatedAt'
-    > {}
+export type ProductRecord = ProductFacts &
+  Pick<
+    Product,
+    | 'barcode'
+    | 'name'
+    | 'brand'
+    | 'quantity'
+    | 'servingSize'
+    | 'imageUrl'
+    | 'preparation'
+    | 'hasUnmoderatedIngredients'
+    | 'source'
+    | 'attribution'
+    | 'status'
+    | 'moderatedAt'
+  >;
 
 const columnsByField = {
   barcode: 'barcode',
