@@ -11,7 +11,7 @@ const outputDirectory = 'app/assets';
 const imageSize = 1024;
 const iconBackground = '#2f2350';
 // Android's safe zone is a circle with 66/108 of the image's width; the octagon's corners must fit in it.
-const adaptiveScale = 0.56;
+const adaptiveScale = 0.52;
 
 const brandColors = { fill: palette.night, octagon: palette.pink, bolt: palette.yellow };
 const monochromeColors = { fill: 'none', octagon: palette.white, bolt: palette.white };

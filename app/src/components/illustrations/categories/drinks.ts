@@ -29,7 +29,7 @@ export const drinks = {
   ],
   coffee: [
     drawLine(palette.lilac, 2.2, 'M17 5q-3 2.5 0 5t0 4M26 4q-3 2.5 0 5t0 5'),
-    drawRect(palette.lilac, 5, 40, 35, 4, 2),
+    drawRect(palette.lilac, 5, 40, 34, 4, 2),
     drawLine(palette.pinkDark, 3.2, 'M35 24h3a5 5 0 0 1 0 10h-6'),
     drawPath(palette.pink, 'M7 21h30v6q0 14-15 14T7 27z'),
     drawEllipse(palette.rose, 22, 21, 15, 4),

@@ -43,12 +43,12 @@ export const pantry = {
     drawLine(palette.orangeDark, 2.6, 'M24 20v2M20 24l2 2M28 24l-2 2M20 29.5l2 2M28 29.5l-2 2'),
   ],
   grains: [
-    drawPath(palette.wheat, 'M8 20C11 5 37 5 40 20z'),
-    drawLine(palette.redDark, 3, 'M16 15l2-1.5M23 11.5h2.5M30 14l2 1.5M23 16.5l2-.5'),
-    drawPath(palette.crust, 'M10 22h28q5 10 3 17-1 5-7 5H14q-6 0-7-5-2-7 3-17z'),
-    drawRect(palette.caramel, 6, 19, 36, 6.5, 3.2),
-    drawRect(palette.cream, 16, 29, 16, 11, 3),
-    drawLine(palette.redDark, 4, 'M21 33.5q2 3.5 6 1.5'),
+    addOutline(drawPath(palette.white, 'M8 27C7 5 35 5 34 27z')),
+    drawLine(palette.lilac, 1.5, 'M15 18l1.5-1.5M21 14.5h2M25 19l1.5 1.5M19 21.5h2'),
+    drawPath(palette.orangeDark, 'M3 25h36q0 11-10 15v3H13v-3Q3 36 3 25z'),
+    drawRect(palette.orange, 2, 24, 38, 4, 2),
+    drawLine(palette.redDark, 6, 'M30 41q4 3 8 0M39 33q4 .5 4 5'),
+    drawLine(palette.rose, 1.2, 'M31 40.5l2 .8M40 32.5l1.5.8'),
   ],
   groceries: [
     rotateShapes(14, 31, 20, [

@@ -44,8 +44,9 @@ export const snacks = {
     drawRect(palette.orange, 8.5, 4, 31, 4.5, 1.5),
     drawRect(palette.orange, 8.5, 39.5, 31, 4.5, 1.5),
     drawEllipse(palette.red, 24, 24, 11, 9.5),
-    drawPath(palette.butter, 'M17 26c-1-6 7-9 12-7s1 6-3 8-8 4-9-1z'),
-    drawLine(palette.orangeDark, 1, 'M21 24l3-2.5M23 26l4-3'),
+    drawPath(palette.orange, 'M18 24q9-2 13 1c-1 6-10 6-13-1z'),
+    drawPath(palette.butter, 'M16.5 23c4-1 6-6 11-5s3 6-1 8-8 3-10-3z'),
+    drawLine(palette.butter, 1.5, 'M14 12l.5 4'),
   ],
   chocolate: [
     rotateShapes(14, 24, 24, [

@@ -32,10 +32,10 @@ const ingredientsPhoto = [
 export const contributionScenes = {
   labelPhotos: [
     ...backdrop,
-    transformShapes(50, 102, 0.88, -16, tablePhoto),
-    transformShapes(150, 102, 0.88, 16, ingredientsPhoto),
-    transformShapes(100, 84, 1.05, 0, frontPhoto),
-    transformShapes(100, 152, 0.48, 0, camera),
+    transformShapes(50, 96, 0.88, -16, tablePhoto),
+    transformShapes(150, 96, 0.88, 16, ingredientsPhoto),
+    transformShapes(100, 80, 1.05, 0, frontPhoto),
+    transformShapes(100, 158, 0.48, 0, camera),
   ],
   uploading: [
     ...alternateBackdrop,
@@ -53,7 +53,7 @@ export const contributionScenes = {
       5,
       'M42 54V42q0-14 14-14h10M134 28h10q14 0 14 14v12M158 146v12q0 14-14 14h-10M66 172H56q-14 0-14-14v-12',
     ),
-    applyOpacity(0.2, drawRect(palette.pink, 46, 92, 108, 20, 0)),
+    applyOpacity(0.2, drawRect(palette.pink, 46, 92, 108, 20, 2)),
     drawLine(palette.pink, 4, 'M36 112h128'),
     drawSparkle(palette.yellow, 150, 80, 2),
     drawSparkle(palette.yellow, 48, 130, 1.2),

@@ -22,12 +22,12 @@ export const emptyScenes = {
   emptyHistory: [
     ...backdrop,
     groundShadow,
-    drawLine(palette.violet, 7, 'M64 100 84 54M132 100l-20-46'),
+    drawLine(palette.violet, 7, 'M62 100l9-36q3-12 15-12h24q12 0 15 12l9 36'),
     drawRoundedPath(palette.orange, 8, 'M48 104h100l-11 56H59z'),
     drawRect(palette.yellow, 32, 92, 132, 18, 9),
     transformShapes(98, 134, 1.05, 0, happyFace),
     drawLine(palette.orangeDark, 4.5, 'M58 122l5 30M138 122l-5 30'),
-    transformShapes(152, 72, 1, 8, [
+    transformShapes(150, 68, 1, 8, [
       drawCircle(palette.mint, 0, 0, 23),
       drawCircle(palette.white, 0, 0, 17),
       drawLine(palette.ink, 3.5, 'M0-10V0l7 5'),
@@ -53,18 +53,18 @@ export const emptyScenes = {
   favorites: [
     ...alternateBackdrop,
     groundShadow,
-    transformShapes(58, 98, 1, -16, [
+    transformShapes(56, 88, 1, -14, [
       drawCard(58, 76, 11),
       drawProduct(-2, -10, 0.9, 0, drinks.yogurt),
       drawLine(palette.lilac, 4, 'M-17 22H6'),
     ]),
-    transformShapes(142, 94, 1, 14, [
+    transformShapes(144, 86, 1, 12, [
       drawCard(58, 76, 11),
       drawProduct(2, -10, 0.85, 0, snacks.cookie),
       drawLine(palette.lilac, 4, 'M-6 22h23'),
     ]),
-    transformShapes(100, 122, 2.2, 0, heart),
-    transformShapes(100, 44, 0.5, -10, heart),
+    transformShapes(100, 132, 1.75, 0, heart),
+    transformShapes(100, 40, 0.5, -10, heart),
   ],
   assistant: [
     ...backdrop,

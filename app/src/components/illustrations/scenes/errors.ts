@@ -20,8 +20,8 @@ export const errorScenes = {
   cameraDenied: [
     ...alternateBackdrop,
     groundShadow,
-    transformShapes(96, 102, 1.05, 6, camera),
-    transformShapes(146, 140, 1, -6, [
+    transformShapes(96, 110, 1.05, 6, camera),
+    transformShapes(146, 144, 1, -6, [
       drawLine(palette.lilac, 6, 'M-12-8v-10a12 12 0 0 1 24 0v10'),
       drawRect(palette.orange, -22, -10, 44, 36, 9),
       drawCircle(palette.ink, 0, 5, 4.5),
@@ -70,7 +70,7 @@ export const errorScenes = {
     groundShadow,
     drawProduct(68, 70, 1.15, -8, freshFoods.fruit),
     drawProduct(106, 70, 1.2, 24, freshFoods.vegetable),
-    drawRect(palette.violetDark, 76, 98, 20, 16, 0),
+    drawRect(palette.violetDark, 76, 98, 20, 16, 2),
     drawPath(palette.lilac, 'M34 88h104q-4 15-20 15H54q-16 0-20-15z'),
     drawRoundedPath(palette.violet, 8, 'M54 119h64l7 41H47z'),
     drawCircle(palette.white, 82, 139, 20),

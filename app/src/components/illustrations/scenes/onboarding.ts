@@ -9,6 +9,7 @@ import {
   drawPath,
   drawRect,
   drawRoundedPath,
+  rotateShapes,
   transformShapes,
 } from '../shapes';
 import {
@@ -22,58 +23,60 @@ import {
   happyFace,
   heart,
   phone,
-  viewfinder,
 } from './parts';
 
 // Coordinates are in a 200 × 200 view box.
 
 const octagon = 'M-8-19H8l11 11V8L8 19H-8L-19 8V-8z';
 const seal = [
-  addOutline(drawPath(palette.black, octagon), 2.5, palette.black),
-  transformShapes(0, 0, 0.93, 0, [drawLine(palette.white, 2, octagon)]),
-  drawLine(palette.white, 3, 'M-9-4H9M-6 4H6'),
-];
-const outlinedSeal = [
   transformShapes(0, 0, 1.16, 0, [addOutline(drawPath(palette.white, octagon), 1)]),
-  ...seal,
+  drawPath(palette.black, octagon),
+  drawLine(palette.white, 3, 'M-10-6h20M-7 1H7'),
+  drawLine(palette.white, 1.5, 'M-4 10h8'),
 ];
 
 export const onboardingScenes = {
   scan: [
     ...backdrop,
     groundShadow,
-    drawProduct(64, 108, 2.7, -10, snacks.chips),
-    transformShapes(120, 98, 1.04, 8, [
+    drawProduct(58, 116, 2.35, -10, snacks.chips),
+    transformShapes(124, 98, 1.04, 8, [
       ...phone,
-      drawRect(palette.white, -24, -19, 48, 34, 4),
-      transformShapes(0, -2, 0.95, 0, barcode),
-      transformShapes(0, -2, 1, 0, viewfinder),
-      applyOpacity(0.3, drawLine(palette.pink, 9, 'M-40-2h80')),
-      drawLine(palette.pink, 3, 'M-42-2h84'),
-      drawLine(palette.lilac, 4, 'M-14 47h28'),
+      drawRect(palette.white, -21, -24, 42, 32, 4),
+      transformShapes(0, -8, 0.82, 0, barcode),
+      drawLine(
+        palette.mint,
+        3,
+        'M-27-20v-4q0-6 6-6h5M16-30h5q6 0 6 6v4M27 4v4q0 6-6 6h-5M-16 14h-5q-6 0-6-6V4',
+      ),
+      applyOpacity(0.3, drawLine(palette.pink, 7, 'M-42-8h84')),
+      drawLine(palette.pink, 2.5, 'M-43-8h86'),
+      drawRect(palette.white, -27, 30, 54, 24, 8),
+      drawLine(palette.mintDark, 3, 'M-19 46a6 6 0 1 1 9 0'),
+      drawLine(palette.lilac, 3, 'M-2 38h21M-2 46h13'),
     ]),
-    transformShapes(158, 62, 0.8, 8, drawBadge(palette.mint, 'check')),
+    transformShapes(167, 62, 0.75, 8, drawBadge(palette.mint, 'check')),
   ],
   score: [
     ...alternateBackdrop,
-    transformShapes(100, 90, 1, 0, [
+    transformShapes(96, 88, 1, 0, [
       addOutline(drawCircle(palette.white, 0, 0, 60), 2),
       drawLine(palette.red, 11, 'M-31 31A44 44 0 0 1-42-13'),
       drawLine(palette.orange, 11, 'M-36-25A44 44 0 0 1-7-43.5'),
       drawLine(palette.lime, 11, 'M7-43.5A44 44 0 0 1 36-25'),
       drawLine(palette.mint, 11, 'M42-13A44 44 0 0 1 31 31'),
-      drawRoundedPath(palette.violet, 2, 'M-2-5 29-4 0 6z'),
+      rotateShapes(-62, 0, 0, [drawRoundedPath(palette.violet, 2, 'M0-5 30 0 0 5z')]),
       drawCircle(palette.violet, 0, 0, 10),
       drawCircle(palette.white, 0, 0, 4),
     ]),
-    transformShapes(56, 152, 0.95, -12, outlinedSeal),
-    transformShapes(144, 152, 0.95, 12, outlinedSeal),
-    transformShapes(100, 160, 1.05, 0, outlinedSeal),
+    transformShapes(154, 130, 0.95, 12, seal),
+    transformShapes(118, 154, 1.15, -8, seal),
+    drawProduct(52, 148, 1.15, -10, snacks.cookie),
   ],
   privacy: [
     ...backdrop,
     groundShadow,
-    transformShapes(78, 96, 1, -9, [
+    transformShapes(80, 100, 1, -9, [
       ...phone,
       drawCircle(palette.rose, -4, -28, 9),
       drawPath(palette.rose, 'M-20 0q0-16 16-16T12 0z'),

@@ -16,9 +16,9 @@ import {
 
 // Parts shared by scenes. Except for the backdrops, each is centered on the origin for `transformShapes`.
 
-const blob = applyOpacity(
+const backdropBlob = applyOpacity(
   0.18,
-  drawPath(palette.violet, 'M104 16c42-2 80 26 83 72s-18 92-70 97S16 162 13 112 54 18 104 16z'),
+  drawPath(palette.violet, 'M112 15c40 0 64 24 72 62s6 80-40 100-104 8-124-30S16 76 42 48s42-33 70-33z'),
 );
 const sparkle = 'M0-8Q1.5-1.5 8 0 1.5 1.5 0 8-1.5 1.5-8 0-1.5-1.5 0-8z';
 
@@ -27,20 +27,20 @@ export function drawSparkle(color: string, x: number, y: number, scale: number) 
 }
 
 export const backdrop = [
-  blob,
-  drawSparkle(palette.yellow, 27, 42, 1.1),
-  drawSparkle(palette.mint, 176, 38, 0.8),
-  drawSparkle(palette.pink, 181, 160, 0.8),
-  drawCircle(palette.lime, 21, 150, 3),
-  drawCircle(palette.orange, 45, 23, 2.2),
+  backdropBlob,
+  drawSparkle(palette.yellow, 21, 36, 1.1),
+  drawSparkle(palette.mint, 181, 30, 0.8),
+  drawSparkle(palette.pink, 184, 174, 0.8),
+  drawCircle(palette.lime, 16, 166, 3),
+  drawCircle(palette.orange, 40, 17, 2.2),
 ];
 
 export const alternateBackdrop = [
-  rotateShapes(110, 100, 100, [blob]),
-  drawSparkle(palette.pink, 27, 40, 0.8),
-  drawSparkle(palette.yellow, 173, 32, 1.1),
-  drawSparkle(palette.mint, 20, 156, 0.9),
-  drawCircle(palette.orange, 186, 134, 2.8),
+  rotateShapes(110, 100, 100, [backdropBlob]),
+  drawSparkle(palette.pink, 20, 36, 0.8),
+  drawSparkle(palette.yellow, 177, 28, 1.1),
+  drawSparkle(palette.mint, 18, 166, 0.9),
+  drawCircle(palette.orange, 189, 150, 2.8),
   drawCircle(palette.lime, 152, 17, 2.2),
 ];
 
@@ -71,14 +71,6 @@ export const barcode = [
   drawPath(
     palette.ink,
     'M-20-12h3v24h-3zM-15-12h1.5v24H-15zM-11-12h4.5v24H-11zM-4-12h1.5v24H-4zM0-12h3v24H0zM5-12h1.5v24H5zM9-12h4.5v24H9zM17-12h3v24h-3z',
-  ),
-];
-
-export const viewfinder = [
-  drawLine(
-    palette.mint,
-    3.5,
-    'M-28-12v-5q0-6 6-6h6M16-23h6q6 0 6 6v5M28 12v5q0 6-6 6h-6M-16 23h-6q-6 0-6-6v-5',
   ),
 ];
 
