@@ -74,11 +74,12 @@ export const noKnownRiskAssessments: readonly RiskAssessment[] = [
   },
   { risk: 'none', codes: 'E392', explanation: noSafetyConcern, source: 'EFSA Journal 2008;721:1-29' },
   { risk: 'none', codes: 'E468', explanation: noSafetyConcern, source: 'EFSA Journal 2018;16(1):5047' },
+  { risk: 'none', codes: 'E475', explanation: noSafetyConcern, source: 'EFSA Journal 2017;15(12):5089' },
   { risk: 'none', codes: 'E476', explanation: noSafetyConcern, source: 'EFSA Journal 2022;20(5):7294' },
   {
     risk: 'none',
     codes: 'E903',
     explanation: noSafetyConcern,
-    source: 'Reglamento (UE) 2025/651, considerando 13',
+    source: 'EFSA Journal 2012;10(10):2880',
   },
 ];
