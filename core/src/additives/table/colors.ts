@@ -55,7 +55,7 @@ export const colors: AdditiveRowsByFunction = {
     ['E151', 'Negro brillante', 'Brilliant black', 'negro brillante BN', 'negro PN'],
     ['E153', 'Carbón vegetal', 'Vegetable carbon', 'carbón activado', 'activated charcoal'],
     ['E154', 'Marrón FK', 'Brown FK'],
-    ['E155', 'Marrón HT', 'Brown HT', 'café HT', 'pardo HT'],
+    ['E155', 'Marrón HT', 'Brown HT', 'café HT', 'pardo HT', 'café chocolate HT'],
     ['E160', 'Carotenoides', 'Carotenoids'],
     ['E160a', 'Carotenos', 'Carotenes', 'caroteno', 'betacaroteno', 'beta caroteno', 'b caroteno',
       'β caroteno', 'carotene', 'beta carotene', 'betacarotene'],

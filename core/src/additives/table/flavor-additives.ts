@@ -36,7 +36,7 @@ export const flavorAdditives: AdditiveRowsByFunction = {
     ['E508', 'Cloruro de potasio', 'Potassium chloride'],
     ['E620', 'Ácido glutámico', 'Glutamic acid'],
     ['E621', 'Glutamato monosódico', 'Monosodium glutamate', 'glutamato', 'glutamato de sodio',
-      'glutamato mono sódico', 'glutamato de monosodio', 'GMS', 'MSG'],
+      'glutamato mono sódico', 'glutamato de monosodio', 'GMS', 'MSG', 'monoglutamato de sodio'],
     ['E622', 'Glutamato de potasio', 'Monopotassium glutamate', 'glutamato monopotásico'],
     ['E623', 'Glutamato de calcio', 'Calcium diglutamate'],
     ['E624', 'Glutamato de amonio', 'Monoammonium glutamate', 'glutamato monoamónico'],

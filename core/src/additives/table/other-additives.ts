@@ -12,7 +12,7 @@ export const otherAdditives: AdditiveRowsByFunction = {
     ['E538', 'Ferrocianuro de calcio', 'Calcium ferrocyanide'],
     ['E542', 'Fosfato de hueso', 'Bone phosphate'],
     ['E551', 'Dióxido de silicio', 'Silicon dioxide', 'bióxido de silicio', 'óxido de silicio',
-      'dióxido de silicio amorfo', 'dióxido de sílice', 'sílice', 'silica'],
+      'dióxido de silicio amorfo', 'dióxido de sílice', 'sílice', 'silica', 'dióxido de silicón'],
     ['E552', 'Silicato de calcio', 'Calcium silicate'],
     ['E553', 'Silicatos de magnesio', 'Magnesium silicates'],
     ['E553a', 'Silicato de magnesio sintético', 'Synthetic magnesium silicate', 'trisilicato de magnesio'],
@@ -61,7 +61,7 @@ export const otherAdditives: AdditiveRowsByFunction = {
   humectant: [
     ['E422', 'Glicerina', 'Glycerin', 'glicerol', 'glycerol', 'glycerine'],
     ['E1518', 'Triacetina', 'Triacetin', 'triacetato de glicerilo'],
-    ['E1520', 'Propilenglicol', 'Propylene glycol', 'propilen glicol'],
+    ['E1520', 'Propilenglicol', 'Propylene glycol', 'propilen glicol', 'monopropilenglicol'],
   ],
   bulkingAgent: [
     ['E1200', 'Polidextrosa', 'Polydextrose'],

@@ -24,7 +24,7 @@ export const preservatives: AdditiveRowsByFunction = {
     ['E222', 'Bisulfito de sodio', 'Sodium bisulfite', 'bisulfito', 'sulfito ácido de sodio',
       'sodium bisulphite', 'sodium hydrogen sulfite'],
     ['E223', 'Metabisulfito de sodio', 'Sodium metabisulfite', 'metabisulfito', 'meta bisulfito de sodio',
-      'disulfito de sodio', 'pirosulfito de sodio', 'sodium metabisulphite'],
+      'disulfito de sodio', 'pirosulfito de sodio', 'sodium metabisulphite', 'metasulfito de sodio'],
     ['E224', 'Metabisulfito de potasio', 'Potassium metabisulfite', 'disulfito de potasio',
       'potassium metabisulphite'],
     ['E225', 'Sulfito de potasio', 'Potassium sulfite', 'potassium sulphite'],

@@ -42,7 +42,7 @@ export const thickeners: AdditiveRowsByFunction = {
     ['E466', 'Carboximetilcelulosa', 'Carboxymethylcellulose', 'CMC', 'C.M.C.', 'carboximetil celulosa',
       'carboxi metil celulosa', 'carboximetilcelulosa de sodio', 'carboximetilcelulosa sódica',
       'goma de celulosa', 'goma celulosa', 'cellulose gum', 'carboxymethyl cellulose',
-      'sodium carboxymethylcellulose'],
+      'sodium carboxymethylcellulose', 'carboxilmetilcelulosa'],
     ['E467', 'Etilhidroxietilcelulosa', 'Ethyl hydroxyethyl cellulose'],
     ['E468', 'Croscarmelosa de sodio', 'Croscarmellose sodium', 'croscarmelosa', 'croscarmelosa sódica'],
     ['E469', 'Goma de celulosa hidrolizada', 'Hydrolyzed cellulose gum'],
