@@ -1,0 +1,42 @@
+import { isSeparator, type Phrase } from './term.ts';
+
+/** The phrases between two separators. */
+export interface Item {
+  phrases: Phrase[];
+  /** The item that the enclosing brackets or the preceding colon detail. */
+  parent: Item | undefined;
+  children: Item[];
+}
+
+export function groupItems(phrases: Phrase[]): Item[] {
+  const items: Item[] = [];
+  let outerParents: (Item | undefined)[] = [];
+  let parent: Item | undefined;
+  let openItem: Item | undefined;
+  let previousSibling: Item | undefined;
+
+  for (const phrase of phrases) {
+    if (!isSeparator(phrase)) {
+      if (!openItem) {
+        openItem = previousSibling = { phrases: [], parent, children: [] };
+        parent?.children.push(openItem);
+        items.push(openItem);
+      }
+      openItem.phrases.push(phrase);
+      continue;
+    }
+    openItem = undefined;
+    const { kind } = phrase.term;
+    if (kind === 'open') outerParents.push(parent);
+    if (kind === 'open' || kind === 'colon') {
+      parent = previousSibling ?? parent;
+    } else if (kind === 'close') {
+      previousSibling = parent;
+      parent = outerParents.pop();
+    } else if (kind === 'period') {
+      parent = previousSibling = undefined;
+      outerParents = [];
+    }
+  }
+  return items;
+}

@@ -1,0 +1,43 @@
+import { hasKind, skipKinds, type Phrase } from './term.ts';
+
+const maxBracketedFlavorCount = 3;
+
+/** Marks the foods that only name a flavor: "sabor a queso", "sabor artificial (pollo)", "butter flavored". */
+export function markFlavors(phrases: Phrase[]): void {
+  phrases.forEach(({ term }, index) => {
+    if (term.kind === 'flavorSuffix') markUnlessAllergenName(phrases[index - 1]);
+    if (term.kind !== 'flavor') return;
+
+    const nameIndex = skipKinds(phrases, index + 1, ['flavorQualifier', 'link']);
+    const name = phrases[nameIndex];
+    if (name?.term.kind === 'open') listBracketedNames(phrases, nameIndex).forEach(markUnlessAllergenName);
+    else if (hasKind(phrases[nameIndex - 1], ['link'])) markFlavorName(name);
+    // Without "a" or "de", a comma may have been lost: "sabor artificial leche entera".
+    else markUnlessAllergenName(name);
+  });
+}
+
+/** Returns nothing when the brackets hold the flavoring's own ingredients instead of a few names. */
+function listBracketedNames(phrases: Phrase[], openIndex: number): Phrase[] {
+  const names: Phrase[] = [];
+  for (let index = openIndex + 1; names.length < maxBracketedFlavorCount; index += 2) {
+    const name = phrases[index];
+    if (!name || !isFlavorName(name)) break;
+    names.push(name);
+    if (hasKind(phrases[index + 1], ['close'])) return names;
+    if (!hasKind(phrases[index + 1], ['and'])) break;
+  }
+  return [];
+}
+
+function isFlavorName(phrase: Phrase): boolean {
+  return hasKind(phrase, ['food', 'form', 'processed']);
+}
+
+function markFlavorName(phrase: Phrase | undefined): void {
+  if (phrase?.statement === 'ingredients' && isFlavorName(phrase)) phrase.statement = 'flavor';
+}
+
+function markUnlessAllergenName(phrase: Phrase | undefined): void {
+  if (!phrase?.term.isAllergenName) markFlavorName(phrase);
+}

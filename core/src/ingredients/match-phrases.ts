@@ -1,0 +1,79 @@
+import type { Lexicon, PhraseNode } from './lexicon.ts';
+import { matchBareCode, matchPrefixedCode } from './match-additive-code.ts';
+import { matchLongestPhrase, type PhraseMatch } from './match-longest-phrase.ts';
+import type { LexiconToken } from './repair-words.ts';
+import { isSeparator, type Phrase, type Term } from './term.ts';
+
+const numberTerm: Term = { kind: 'number' };
+const descriptorTerm: Term = { kind: 'descriptor' };
+const unknownTerm: Term = { kind: 'unknown' };
+
+/** The additive or class that the following items of an enumeration can abbreviate. */
+interface Enumeration {
+  /** The trie node of its first word: "ácido" in "ácido cítrico y ascórbico". */
+  headNode: PhraseNode | undefined;
+  acceptsBareCodes: boolean;
+}
+
+/** Covers `tokens` with phrases, taking the longest match at each index. */
+export function matchPhrases(tokens: LexiconToken[], lexicon: Lexicon): Phrase[] {
+  const phrases: Phrase[] = [];
+  let enumeration: Enumeration | undefined;
+  let index = 0;
+  for (let token = tokens[0]; token; token = tokens[index]) {
+    const codeMatch = matchPrefixedCode(tokens, index);
+    const fullMatch = codeMatch ?? matchLongestPhrase(tokens, index, lexicon);
+    const abbreviatedMatch = enumeration && matchAbbreviation(tokens, index, lexicon, enumeration, fullMatch);
+    const { term, endIndex } = abbreviatedMatch ?? fullMatch ?? matchSingleToken(token, index);
+    const phrase: Phrase = {
+      term,
+      statement: 'ingredients',
+      start: token.start,
+      end: (tokens[endIndex - 1] ?? token).end,
+      tokenCount: endIndex - index,
+    };
+    phrases.push(phrase);
+    index = endIndex;
+
+    if (abbreviatedMatch) continue;
+    if (term.kind === 'additive' || term.kind === 'additiveClass') {
+      enumeration = {
+        headNode: codeMatch ? undefined : lexicon.root.children?.get(token.key),
+        acceptsBareCodes: codeMatch !== undefined || term.kind === 'additiveClass',
+      };
+    } else if (!continuesEnumeration(phrase)) {
+      enumeration = undefined;
+    }
+  }
+  return phrases;
+}
+
+function continuesEnumeration(phrase: Phrase): boolean {
+  const { kind } = phrase.term;
+  if (kind === 'link' || kind === 'flavorQualifier') return true;
+  return isSeparator(phrase) && kind !== 'period' && kind !== 'close';
+}
+
+function matchSingleToken(token: LexiconToken, index: number): PhraseMatch {
+  const wordTerm = token.corrections ? unknownTerm : descriptorTerm;
+  return { term: token.type === 'number' ? numberTerm : wordTerm, endIndex: index + 1 };
+}
+
+/** Matches the "110" of "E (124, 110)", the "6" of "amarillo 5 y 6" and the "guar" of "gomas (guar)". */
+function matchAbbreviation(
+  tokens: LexiconToken[],
+  index: number,
+  lexicon: Lexicon,
+  { headNode, acceptsBareCodes }: Enumeration,
+  fullMatch: PhraseMatch | undefined,
+): PhraseMatch | undefined {
+  const codeMatch = acceptsBareCodes ? matchBareCode(tokens, index) : undefined;
+  if (codeMatch) return codeMatch;
+  if (!headNode || fullMatch?.term.kind === 'additive' || fullMatch?.term.allergens) return undefined;
+
+  // After a comma, a food or a mineral is an item of its own: "carbonato de sodio, calcio, hierro".
+  const isOwnItem = fullMatch !== undefined && fullMatch.term.kind !== 'descriptor';
+  if (isOwnItem && (fullMatch.term.kind !== 'nutrient' || tokens[index - 1]?.key === ',')) return undefined;
+  const match = matchLongestPhrase(tokens, index, lexicon, headNode);
+  return match?.term.kind === 'additive' && match.endIndex >= (fullMatch?.endIndex ?? 0) ? match : undefined;
+}

@@ -1,0 +1,91 @@
+import { isWithinEditDistance } from './edit-distance.ts';
+import { listAffixes, type Lexicon } from './lexicon.ts';
+import { createWordKey } from './normalize-word.ts';
+import { createWordToken, type Token } from './tokenize.ts';
+
+export interface LexiconToken extends Token {
+  /** Defined for a word that the lexicon lacks: the known keys that are one edit away. */
+  corrections?: string[];
+}
+
+const minCorrectedWordLength = 4;
+const maxRepairedWordLength = 30;
+/** Two known words are joined only into a word of this length: "mono sódico", but not "pan ela". */
+const minCompoundLength = 9;
+const minSplitPartLength = 4;
+const shortSplitParts = new Set(['de', 'en', 'y', 'sal', 'con']);
+
+/** Joins hyphenated words, splits words that lost a space, and lists the corrections of unknown words. */
+export function repairWords(tokens: Token[], lexicon: Lexicon): LexiconToken[] {
+  const repairedTokens: LexiconToken[] = [];
+  for (let index = 0; index < tokens.length; index++) {
+    const token = tokens[index];
+    if (!token) continue;
+    const joinedToken = joinWords(token, tokens[index + 1], lexicon);
+    if (joinedToken) index++;
+    repairedTokens.push(...repairWord(joinedToken ?? token, lexicon));
+  }
+  return repairedTokens;
+}
+
+function repairWord(token: Token, lexicon: Lexicon): LexiconToken[] {
+  if (token.type !== 'word') return [token];
+  const key = lexicon.canonicalKeys.get(token.key);
+  if (key) return [key === token.key ? token : { ...token, key }];
+  if (token.text.length < minCorrectedWordLength || token.text.length > maxRepairedWordLength) {
+    return [{ ...token, corrections: [] }];
+  }
+  const corrections = listCorrections(token.key, lexicon);
+  const parts = corrections.length === 0 ? splitWord(token, lexicon) : undefined;
+  return parts?.flatMap((part) => repairWord(part, lexicon)) ?? [{ ...token, corrections }];
+}
+
+function listCorrections(key: string, { keysByAffix, canonicalKeys }: Lexicon): string[] {
+  const corrections = new Set<string>();
+  for (const affix of listAffixes(key)) {
+    for (const knownKey of keysByAffix.get(affix) ?? []) {
+      if (isWithinEditDistance(key, knownKey, 1)) corrections.add(canonicalKeys.get(knownKey) ?? knownKey);
+    }
+  }
+  return [...corrections];
+}
+
+function joinWords(
+  left: Token,
+  right: Token | undefined,
+  { canonicalKeys, root }: Lexicon,
+): Token | undefined {
+  if (left.type !== 'word' || right?.type !== 'word' || right.text.length < 2) return undefined;
+  const areBothKnown = canonicalKeys.has(left.key) && canonicalKeys.has(right.key);
+  const text = left.text + right.text;
+  // A known word that is a term on its own, such as "soy" in "soy bean", keeps its meaning.
+  if (areBothKnown && (text.length < minCompoundLength || root.children?.get(left.key)?.term?.allergens)) {
+    return undefined;
+  }
+  const joinedToken = createWordToken(text, left.start, right.end);
+  return canonicalKeys.has(joinedToken.key) ? joinedToken : undefined;
+}
+
+/** Splits "harinadetrigo" into known words, preferring a long first word. */
+function splitWord({ text, start, end }: Token, lexicon: Lexicon, maxPartCount = 3): Token[] | undefined {
+  if (isSplitPart(text, lexicon)) return [createWordToken(text, start, end)];
+  if (maxPartCount === 1) return undefined;
+  for (let length = text.length - 1; length > 0; length--) {
+    const head = text.slice(0, length);
+    if (!isSplitPart(head, lexicon)) continue;
+    const boundary = Math.min(start + length, end - 1);
+    const tailParts = splitWord(
+      createWordToken(text.slice(length), boundary, end),
+      lexicon,
+      maxPartCount - 1,
+    );
+    if (tailParts) return [createWordToken(head, start, boundary), ...tailParts];
+  }
+  return undefined;
+}
+
+function isSplitPart(text: string, { canonicalKeys }: Lexicon): boolean {
+  return text.length < minSplitPartLength
+    ? shortSplitParts.has(text)
+    : canonicalKeys.has(createWordKey(text));
+}

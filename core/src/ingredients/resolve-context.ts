@@ -1,0 +1,92 @@
+import type { Item } from './group-items.ts';
+import { hasKind, isIngredient, type Phrase, type Term } from './term.ts';
+import type { Allergen } from './types.ts';
+import { fortificantCodes } from './vocabulary/nutrients.ts';
+
+const nutrientTerm: Term = { kind: 'nutrient' };
+
+/** What an item says about the terms in it and next to it. */
+interface ItemSummary {
+  namesFood: boolean;
+  namesNutrient: boolean;
+  namesClass: boolean;
+  namesColorClass: boolean;
+  deniedAllergens: Allergen[];
+}
+
+interface ItemContext {
+  own: ItemSummary;
+  parent: ItemSummary | undefined;
+  /** The first item in the brackets that follow. */
+  child: ItemSummary | undefined;
+  /** The only item in the brackets that follow, which then annotates this one: "caramelo (color)". */
+  annotation: ItemSummary | undefined;
+  previous: ItemSummary | undefined;
+  next: ItemSummary | undefined;
+}
+
+/** Replaces each term whose meaning depends on its neighbors. */
+export function resolveContext(items: Item[]): void {
+  const summaries = new Map<Item | undefined, ItemSummary>(items.map((item) => [item, summarizeItem(item)]));
+  items.forEach((item, index) => {
+    const own = summaries.get(item);
+    if (!own || !item.phrases.some(dependsOnContext)) return;
+    const child = summaries.get(item.children[0]);
+    const context = {
+      own,
+      child,
+      parent: summaries.get(item.parent),
+      annotation: item.children.length === 1 ? child : undefined,
+      previous: summaries.get(items[index - 1]),
+      next: summaries.get(items[index + 1]),
+    };
+    for (const phrase of item.phrases) phrase.term = resolveTerm(phrase.term, context);
+  });
+}
+
+function dependsOnContext({ term }: Phrase): boolean {
+  return Boolean(term.isGeneric ?? term.hasAllergenFreeVariant ?? term.additiveCode);
+}
+
+function summarizeItem({ phrases }: Item): ItemSummary {
+  const affirmedPhrases = phrases.filter(
+    ({ statement }) => statement !== 'negation' && statement !== 'flavor',
+  );
+  const deniedPhrases = phrases.filter(
+    ({ statement, term }) => statement === 'negation' && term.isAllergenName,
+  );
+  // With two ingredients in one item, a comma was lost and the claim may concern either.
+  const hasOneIngredient =
+    affirmedPhrases.filter((phrase) => isIngredient(phrase) && phrase.term.allergens).length <= 1;
+  return {
+    namesFood: affirmedPhrases.some(({ term }) => term.kind === 'food' && !term.adds),
+    namesNutrient: affirmedPhrases.some((phrase) => hasKind(phrase, ['nutrient'])),
+    namesClass: affirmedPhrases.some((phrase) => hasKind(phrase, ['additiveClass'])),
+    namesColorClass: affirmedPhrases.some(({ term }) => term.isColorClass),
+    deniedAllergens: hasOneIngredient ? deniedPhrases.flatMap(({ term }) => term.allergens ?? []) : [],
+  };
+}
+
+function resolveTerm(term: Term, context: ItemContext): Term {
+  const { own, parent, child, annotation } = context;
+  if (term.needsColorClass) {
+    const isColor = [own, parent, annotation].some((summary) => summary?.namesColorClass);
+    return isColor
+      ? { kind: 'additive', additiveCode: term.additiveCode }
+      : { ...term, additiveCode: undefined };
+  }
+  if (term.additiveCode) return isFortificant(term.additiveCode, context) ? nutrientTerm : term;
+
+  const namesOtherSource = term.isGeneric && (own.namesFood || child?.namesFood);
+  const deniedAllergens = [...own.deniedAllergens, ...(annotation?.deniedAllergens ?? [])];
+  if (namesOtherSource) return { ...term, allergens: undefined, animal: undefined };
+  if (!term.hasAllergenFreeVariant && !term.isGeneric) return term;
+  return { ...term, allergens: term.allergens?.filter((allergen) => !deniedAllergens.includes(allergen)) };
+}
+
+/** An additive that is also a vitamin or mineral fortifies when it stands among nutrients and has no class. */
+function isFortificant(code: string, { own, parent, annotation, previous, next }: ItemContext): boolean {
+  if (!fortificantCodes.has(code)) return false;
+  if ([own, parent, annotation].some((summary) => summary?.namesClass)) return false;
+  return [own, parent, previous, next].some((summary) => summary?.namesNutrient);
+}

@@ -1,0 +1,108 @@
+import type { Allergen, TextSpan } from './types.ts';
+
+const separatorKinds = ['comma', 'period', 'colon', 'open', 'close', 'and', 'nor', 'with'] as const;
+
+const ingredientKinds = [
+  /** An unprocessed or minimally processed food: "maní", "leche". */
+  'food',
+  /** A form that a food takes without becoming another ingredient: "harina", "aceite". */
+  'form',
+  /** Any other ingredient: "queso", "maltodextrina". */
+  'processed',
+  'additive',
+  /** A technological function: "conservante". */
+  'additiveClass',
+  /** A fortifying vitamin or mineral. */
+  'nutrient',
+  /** Precedes the name of a flavor: "sabor". */
+  'flavor',
+  /** Follows the name of a flavor: "flavored". */
+  'flavorSuffix',
+] as const;
+
+type MarkerKind =
+  | 'listHeader'
+  | 'containsMarker'
+  | 'traceMarker'
+  | 'noticeMarker'
+  | 'negation'
+  /** A negation that can govern an enumeration: "no contiene". */
+  | 'listNegation'
+  | 'negationSuffix';
+
+type WordKind =
+  /** Joins a marker to its object: "de", "adición de". */
+  | 'link'
+  /** Stands between "sabor" and the flavor's name: "artificial". */
+  | 'flavorQualifier'
+  | 'descriptor'
+  | 'number'
+  | 'unknown';
+
+export type TermKind =
+  (typeof separatorKinds)[number] | (typeof ingredientKinds)[number] | MarkerKind | WordKind;
+
+/** The meaning of a vocabulary entry. */
+export interface Term {
+  kind: TermKind;
+  /** The first of the entry's synonyms. */
+  entryName?: string;
+  allergens?: readonly Allergen[];
+  /** A `product` comes from a living animal (milk, honey), and `flesh` from a dead one. */
+  animal?: 'product' | 'flesh';
+  adds?: readonly ('salt' | 'sugar' | 'fat' | 'sweetener')[];
+  additiveCode?: string;
+  /** `additiveCode` applies only under a color class: "colorante caramelo", but not "caramelo". */
+  needsColorClass?: boolean;
+  isColorClass?: boolean;
+  /** `allergens` and `animal` apply only when no source is named: "harina", but not "harina de arroz". */
+  isGeneric?: boolean;
+  /** A claim on the same item removes the allergen: "avena sin gluten". */
+  hasAllergenFreeVariant?: boolean;
+  /** Labels declare the allergen by this name, so in "aroma (leche)" it is not the name of a flavor. */
+  isAllergenName?: boolean;
+  /** The name stands for every source of its allergen: "lácteos", but not "lactosa". */
+  coversAllergen?: boolean;
+  /** In a language other than Spanish or English: it raises findings but counts as unrecognized. */
+  isForeign?: boolean;
+}
+
+/** In `phrases`, commas separate entries and slashes separate the synonyms of one entry. */
+export type VocabularyGroup = Term & { phrases: string };
+
+/** A `notice` is label text that lists no ingredients: storage, manufacturer, nutrition table. */
+export type Statement = 'ingredients' | 'contains' | 'traces' | 'negation' | 'flavor' | 'notice';
+
+/** One occurrence of a term in a text. */
+export interface Phrase extends TextSpan {
+  term: Term;
+  statement: Statement;
+  tokenCount: number;
+}
+
+const separatorKindSet = new Set<TermKind>(separatorKinds);
+const ingredientKindSet = new Set<TermKind>(ingredientKinds);
+
+export function isSeparator({ term }: Phrase): boolean {
+  return separatorKindSet.has(term.kind);
+}
+
+export function isIngredient({ term }: Phrase): boolean {
+  return ingredientKindSet.has(term.kind);
+}
+
+/** Tests whether the text presents `phrase` as part of the product. A notice counts, since OCR mixes lines. */
+export function isPresent({ statement }: Phrase): boolean {
+  return statement === 'ingredients' || statement === 'contains' || statement === 'notice';
+}
+
+/** Returns the index of the first phrase from `startIndex` whose kind is not in `kinds`. */
+export function skipKinds(phrases: Phrase[], startIndex: number, kinds: readonly TermKind[]): number {
+  let index = startIndex;
+  while (hasKind(phrases[index], kinds)) index++;
+  return index;
+}
+
+export function hasKind(phrase: Phrase | undefined, kinds: readonly TermKind[]): boolean {
+  return phrase !== undefined && kinds.includes(phrase.term.kind);
+}

@@ -1,0 +1,77 @@
+import type { Term, VocabularyGroup } from '../term.ts';
+
+/** The first word of each entry stands for the others: "benzoato sódico" is "benzoato de sodio". */
+export const equivalentWords = `sodio/sódico/sódica, potasio/potásico/potásica, calcio/cálcico/cálcica,
+  amonio/amónico, magnesio/magnésico, xantana/xantan/xanthan/xantano/xantán/xántica/xanthana/xantham`;
+
+/** The allergenic sources that the name of an additive can state. */
+export const sourceAllergenWords = ['soya', 'soja', 'soy', 'soybean', 'huevo', 'egg', 'trigo', 'wheat'];
+
+const sulfite = { allergens: ['sulfites'] } as const;
+
+/** What an additive implies, whether the label gives its name or its code. */
+export const additiveTraits: Record<string, Partial<Term>> = {
+  E120: { animal: 'flesh' },
+  E220: sulfite,
+  E221: sulfite,
+  E222: sulfite,
+  E223: sulfite,
+  E224: sulfite,
+  E225: sulfite,
+  E226: sulfite,
+  E227: sulfite,
+  E228: sulfite,
+  E428: { animal: 'flesh' },
+  E441: { animal: 'flesh' },
+  E542: { animal: 'flesh' },
+  E901: { animal: 'product' },
+  E904: { animal: 'product' },
+  E913: { animal: 'product' },
+  E966: { animal: 'product' },
+  E1105: { animal: 'product', allergens: ['egg'] },
+};
+
+/** Abbreviated and regional spellings that the additive table does not list as names. */
+export const additiveSpellings: Record<string, string> = {};
+
+function describeColorSource(kind: Term['kind'], additiveCode: string, phrases: string): VocabularyGroup {
+  return { kind, additiveCode, phrases, needsColorClass: true };
+}
+
+export const additiveTerms: VocabularyGroup[] = [
+  {
+    kind: 'additiveClass',
+    isColorClass: true,
+    phrases: 'colorante/color/colour/coloring/colouring/colorant/pigmento, laca/lake',
+  },
+  {
+    kind: 'additiveClass',
+    phrases: `aditivo/additive, conservante/conservador/preservante/preservativo/preservative/conservativo, antioxidante,
+      acidulante/acidificante, regulador/corrector/regulator, emulsificante/emulsionante/emulgente/emulsivo/emulsifier,
+      estabilizante/estabilizador/stabilizer/stabiliser, espesante/thickener/thickening, gelificante/gelling,
+      humectante, leudante/gasificante/leavening/raising agent, antiaglomerante/anticompactante/antiaglutinante/
+      antihumectante/antiapelmazante/anticaking, antiespumante, espumante, secuestrante/sequestrant, endurecedor/
+      reafirmante/afirmante/firming, mejorador/mejorante/acondicionador/conditioner, enturbiante, endulzante,
+      acentuador de sabor/acentuador del sabor/resaltador de sabor/resaltador del sabor/potenciador de sabor/
+      potenciador del sabor/realzador de sabor/realzador del sabor/intensificador de sabor/exaltador de sabor/
+      flavor enhancer/flavour enhancer, agente/agent, incrementador, propelente, texturizante, blanqueador, antimoho,
+      fijador de color/retenedor de color/estabilizador de color/retención de color, sales fundentes/sal fundente,
+      goma/gum, ácido/acid`,
+  },
+  {
+    kind: 'processed',
+    allergens: ['sulfites'],
+    isAllergenName: true,
+    coversAllergen: true,
+    phrases: 'sulfito/sulfite/sulphite/sulfitante/sulfitado/sulfitada/sulfiting/bisulfito/bisulfite',
+  },
+
+  // Each is a food or a vitamin unless the label presents it as a color.
+  describeColorSource('food', 'E100', 'cúrcuma/turmeric'),
+  describeColorSource('nutrient', 'E101', 'riboflavina/riboflavin'),
+  describeColorSource('food', 'E123', 'amaranto/amaranth'),
+  { ...describeColorSource('processed', 'E150', 'caramelo/caramel'), adds: ['sugar'] },
+  describeColorSource('food', 'E160b', 'achiote/achote'),
+  describeColorSource('food', 'E160c', 'páprika/pimentón'),
+  describeColorSource('food', 'E162', 'remolacha/betabel/beet/beetroot'),
+];

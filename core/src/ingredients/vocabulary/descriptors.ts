@@ -1,0 +1,57 @@
+import type { VocabularyGroup } from '../term.ts';
+
+/** Words that qualify an ingredient and change no finding. */
+export const descriptors: VocabularyGroup[] = [
+  {
+    // Processing
+    kind: 'descriptor',
+    phrases: `entero, entera, descremado, descremada, desnatado, desnatada, pasteurizado, pasteurizada, ultrapasteurizada,
+      higienizado, higienizada, homogeneizada, reconstituido, reconstituida, rehidratado, deshidratado, deshidratada,
+      liofilizado, liofilizada, seco, seca, fresco, fresca, molido, molida, tostado, tostada, cocido, cocida, precocido,
+      precocida, crudo, cruda, horneado, horneada, ahumado, ahumada, asado, refinado, refinada, modificado, modificada,
+      concentrado, concentrada, aislado, aislada, hidrolizado, hidrolizada, texturizado, texturizada, extruido, inflado,
+      expandido, rallado, picado, picada, tajado, triturado, granulado, granulada, pulverizado, pulverizada, laminado,
+      pelado, pelada, congelado, congelada, filtrado, filtrada, tratada, purificada, potable, destilado, fermentado,
+      fermentada, madurado, maduro, yodada, yodatada, fluorada, fluorizada, invertido, alcalinizado, alcalinizada,
+      desgrasado, desgrasada, evaporada, condensada, nixtamalizado, nixtamalizada, pregelatinizado, blanqueada, fraccionado,
+      prensado, instantáneo, instantánea, soluble, integral, orgánico, orgánica, virgen, extra, puro, pura, anhidro, anhidra,
+      reducido, desmineralizado, deshuesada, separada, mecánicamente, parcialmente, totalmente, seleccionado, descafeinado,
+      germinado, crocante, crujiente, uht, polvo, trozo, trocito, pedazo, rodaja, lámina, cubo, chip, sólido, mezcla,
+      premezcla, preparado, preparación, base, compuesto, solución, emulsión, frío, vacío`,
+  },
+  {
+    // Qualities and origins
+    kind: 'descriptor',
+    phrases: `vegetal, vegano, vegana, comestible, alimenticio, alimentario, marino, marina, mar, blanco, blanca, negro, negra,
+      rojo, roja, verde, amarillo, amarilla, azul, morado, morada, moreno, morena, rosado, rosada, dorado, oscuro, dulce,
+      amargo, amarga, semiamargo, agrio, picante, suave, duro, fino, fina, grueso, alto, alta, bajo, baja, graso, oleico,
+      láctico, láctica, cítrico, activo, activa, vivo, específico, criollo, criolla, silvestre, arábica, colombiano, colombia,
+      himalaya, origen, fuente, calidad, variedad, premium, especial, permitido, certificado, certificada, inorgánico,
+      acidez, ph, volumen, carga, brillo, recubrimiento, tratamiento, retención, sustancia, componente, sodio, vaca, cabra,
+      búfala, oveja, abeja, piel, hueso, mononitrato, clorhidrato, palmitato, acetato, aminoquelado, etil, alfa, dl, gmo,
+      thermophilus, bulgaricus, acidophilus, lactis, casei, cremoris, delbrueckii, rhamnosus, subsp, ssp, spp`,
+  },
+  {
+    // Function words and units
+    kind: 'descriptor',
+    phrases: `ingrediente, producto, alimento, derivado, derivada, alérgeno, este, esta, estos, un, una, en, por, para, como,
+      su, sus, se, es, que, más, menos, otro, otra, incluye, incluida, incluido, incluyendo, proveniente, obtenido,
+      elaborado, hecho, partir, naturalmente, presente, máximo, mínimo, aprox, total, g, gr, kg, mg, mcg, ug, ml, l, ppm, ui,
+      b, c, d, k, i, ii, iii, iv, fd, fcf, ins, fenilalanina`,
+  },
+  {
+    kind: 'descriptor',
+    phrases: `organic, whole, skim, skimmed, dried, dry, dehydrated, powder, powdered, ground, roasted, toasted, cooked, raw,
+      fresh, pure, refined, modified, bleached, unbleached, pasteurized, cultured, filtered, distilled, concentrate,
+      concentrated, isolate, hydrolyzed, rolled, sliced, diced, crushed, reduced, partially, expeller, pressed, virgin,
+      vegetable, sea, white, black, red, green, yellow, blue, brown, dark, sweet, high, solids, blend, mix, mass, pieces,
+      food, less, than, more, one, following, from, for, as, to, in, by, an, this, made, processed, product, preserve,
+      freshness, source, mononitrate, hydrochloride, palmitate, sodium, live, active, invert, alkali, kernel`,
+  },
+  {
+    // Real words that are one edit away from an allergen, and must not be corrected to it.
+    kind: 'descriptor',
+    phrases: `pesado, pecado, nuevo, nueva, nueve, arena, lecho, cuero, sueño, trago, centena, salón, cámara, castaño, cebado,
+      better, batter, bitter`,
+  },
+];

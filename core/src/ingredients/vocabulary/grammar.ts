@@ -1,0 +1,82 @@
+import type { VocabularyGroup } from '../term.ts';
+import { combinePhrases } from './notation.ts';
+
+/** Words that may stand inside any phrase: "amarillo No. 5" matches "amarillo 5". */
+export const optionalWords = ['de', 'del', 'of', 'no', 'n', 'nro', 'numero', 'number'];
+
+const facilities = `planta, equipo, línea, línea de producción, línea de proceso, línea de empaque, instalación,
+  maquinaria, máquina, fábrica, área, establecimiento, ambiente, lugar`;
+const relativeClauses = `que, donde, en donde, en que, en el que, en la que, en los que, en las que, en el cual,
+  en la cual, en los cuales, en las cuales, compartido, compartida`;
+const processingVerbs = `procesa, procesan, elabora, elaboran, maneja, manejan, manipula, manipulan, empaca, empacan,
+  envasa, envasan, fabrica, fabrican, produce, producen, utiliza, utilizan`;
+
+export const grammar: VocabularyGroup[] = [
+  { kind: 'comma', phrases: ';' },
+  { kind: 'period', phrases: '.' },
+  { kind: 'colon', phrases: ':' },
+  { kind: 'open', phrases: '(' },
+  { kind: 'close', phrases: ')' },
+  { kind: 'and', phrases: 'y, e, o, u, and, or, ylo, &' },
+  { kind: 'nor', phrases: 'ni, nor' },
+  { kind: 'with', phrases: 'con, with' },
+  {
+    kind: 'link',
+    phrases: `de, del, a, al, el, la, los, las, of, the, tipo, adición, contenido, ningún, ninguna, added, any,
+      ingredientes de, productos, derivados`,
+  },
+  { kind: 'listHeader', phrases: 'ingredientes:, composición:' },
+  {
+    kind: 'containsMarker',
+    phrases: 'contiene, contienen, contains, contém, alérgenos:, alergénicos:, allergens:',
+  },
+  {
+    kind: 'traceMarker',
+    phrases: `trazas, traza, traces, trasas, vestigios, contaminación cruzada, contacto cruzado, posible presencia,
+      ${combinePhrases('puede, pueden, podría, podrían, pudiera', 'contener, tener, presentar, incluir, llegar a contener, contiene')},
+      ${combinePhrases(facilities, relativeClauses)},
+      ${combinePhrases('que también, también se, que también se, donde se, donde también se, que además', processingVerbs)},
+      que procesa, que procesan, se procesan, misma línea, mismo equipo, misma planta, mismas instalaciones,
+      may contain, might contain, may also contain, can contain, may be present, shared equipment, shared facility,
+      ${combinePhrases('facility, facilities, equipment, plant, factory, line, bakery', 'that, which, where, with, shared, used, handling')},
+      same equipment, same facility, same line, also processes, also handles,
+      pode conter, traços, peut contenir, può contenere, tracce, spuren`,
+  },
+  { kind: 'negation', phrases: 'sin, no, non, cero, zero, without, sem, sans, senza' },
+  {
+    kind: 'listNegation',
+    phrases: `libre de, exento de, exenta de, no contiene, no contienen, no tiene, não contém, free from, free of,
+      does not contain, contains no`,
+  },
+  { kind: 'negationSuffix', phrases: 'free' },
+  {
+    kind: 'flavor',
+    phrases: 'sabor, saborizante, saborizado, saborizada, aroma, aromatizante, aromatizado, esencia',
+  },
+  { kind: 'flavorSuffix', phrases: 'flavor, flavour, flavored, flavoured, flavoring, flavouring' },
+  {
+    kind: 'flavorQualifier',
+    phrases: `natural, artificial, idéntico, idéntica, sintético, sintética, líquido, naturales y artificiales,
+      artificiales y naturales, natural e idéntico, añadido, añadida, agregado, agregada, adicionado, adicionada`,
+  },
+  {
+    // Each contains a marker, or resembles one, and is not one.
+    kind: 'descriptor',
+    phrases: `que contiene, que contienen, that contain, containing, siguientes alérgenos, otros alérgenos,
+      de alérgenos, following allergens, free range, free flowing, cage free, libre pastoreo, minerales traza,
+      elementos traza, trace minerals`,
+  },
+  {
+    kind: 'noticeMarker',
+    phrases: `consérvese, conservar, conserve, conservación, manténgase, mantener, mantenga, almacenar, almacénese,
+      almacene, almacenamiento, refrigérese, refrigerar, refrigere, consúmase, consumir, consuma, agítese, agitar, agite,
+      después de abierto, una vez abierto, luego de abierto, lote, fecha, vence, vencimiento, peso neto, contenido neto,
+      ${combinePhrases('fabricado, elaborado, producido, importado, distribuido, empacado, envasado, comercializado', 'por, para')},
+      hecho en, industria colombiana, registro sanitario, notificación sanitaria, permiso sanitario, invima, rsa, nsa,
+      servicio al cliente, línea de atención, www, modo de preparación, modo de empleo, modo de uso, instrucciones,
+      información nutricional, tamaño de porción, tamaño de la porción, porciones por envase, valores diarios, calorías,
+      grasa total, grasa saturada, grasa trans, azúcares totales, carbohidratos, no es fuente, no es una fuente, aporta,
+      keep refrigerated, store in, best before, distributed by, manufactured by, nutrition facts, serving size,
+      total fat, saturated fat, trans fat, calories`,
+  },
+];

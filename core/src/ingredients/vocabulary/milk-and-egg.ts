@@ -1,0 +1,87 @@
+import type { VocabularyGroup } from '../term.ts';
+import { combinePhrases } from './notation.ts';
+
+const milk = { allergens: ['milk'], animal: 'product' } as const;
+const egg = { allergens: ['egg'], animal: 'product' } as const;
+
+const cheeses = `mozzarella/mozarela/mozarella, parmesano/parmesan/parmigiano, cheddar, gouda, edam, emmental, gruyere,
+  provolone, ricotta/ricota, mascarpone, camembert, brie, roquefort, gorgonzola, feta, manchego, pecorino, grana padano,
+  cottage, burrata, monterey jack`;
+
+export const milkAndEgg: VocabularyGroup[] = [
+  {
+    ...milk,
+    kind: 'food',
+    isAllergenName: true,
+    coversAllergen: true,
+    phrases: `leche/milk/milks/${combinePhrases('leche de', 'vaca/cabra/búfala/oveja')}/
+      ${combinePhrases('leche', 'entera/descremada/semidescremada/en polvo/líquida/fresca')}`,
+  },
+  {
+    ...milk,
+    kind: 'processed',
+    isAllergenName: true,
+    coversAllergen: true,
+    phrases: 'lácteo/láctea/dairy/lechero/lechera',
+  },
+  {
+    ...milk,
+    kind: 'processed',
+    isAllergenName: true,
+    phrases: `lactosa/lactose, suero/lactosuero/whey/suero de leche/suero lácteo, caseína/casein, caseinato/caseinate,
+      proteína de leche/proteína láctea/milk protein, sólidos de leche/sólidos lácteos/milk solids`,
+  },
+  {
+    ...milk,
+    kind: 'processed',
+    phrases: `queso/cheese, ${cheeses}, ${combinePhrases('queso', cheeses)}, ${combinePhrases('cheddar, parmesan, cream', 'cheese')},
+      queso crema, quesillo, quesito, cuajada/curd, requesón, paneer, yogur/yogurt/yoghurt/yoghourt/yogourt/yogurth,
+      kumis/kumiss, kéfir, skyr, labneh, jocoque, suero costeño, buttermilk/mazada, calostro/colostrum,
+      lactoalbúmina/lactalbúmina/lactalbumin, lactoglobulina/lactoglobulin, lactoferrina/lactoferrin, wpc, wpi,
+      bechamel, chantilly, capuchino/cappuccino, pandebono/pan de bono, pandeyuca/pan de yuca, almojábana,
+      crema agria/sour cream/crema ácida, half and half, milkshake, cheesecake`,
+  },
+  { ...milk, kind: 'form', phrases: 'deslactosada/deslactosado, semidescremada/semidescremado' },
+  {
+    ...milk,
+    kind: 'processed',
+    adds: ['fat'],
+    phrases: `mantequilla/butter, crema de leche/nata/heavy cream/whipping cream, ghee, butteroil/butter oil,
+      grasa de leche/grasa láctea/grasa butírica/milkfat/butterfat/milk fat, aceite de mantequilla`,
+  },
+  { ...milk, kind: 'processed', isGeneric: true, phrases: 'crema/cream' },
+  {
+    ...milk,
+    kind: 'processed',
+    adds: ['sugar'],
+    phrases: `arequipe/dulce de leche/manjar/manjarblanco/cajeta, leche condensada/condensed milk/lecherita,
+      chocolate blanco/white chocolate, chocolate de leche/chocolate con leche/milk chocolate, tres leches, natilla,
+      toffee, butterscotch, panelita, cortado de leche`,
+  },
+  { ...milk, kind: 'processed', adds: ['sugar'], hasAllergenFreeVariant: true, phrases: 'helado/ice cream' },
+  {
+    ...egg,
+    kind: 'food',
+    isAllergenName: true,
+    coversAllergen: true,
+    phrases: `huevo/egg/${combinePhrases('huevo', 'de gallina/de codorniz/entero/en polvo/líquido/pasteurizado')}`,
+  },
+  {
+    ...egg,
+    kind: 'food',
+    phrases: 'yema/yolk/yema de huevo/egg yolk, claras de huevo/egg white',
+  },
+  {
+    ...egg,
+    kind: 'processed',
+    phrases: `albúmina/albumin/albumen/ovoalbúmina/ovalbumin, ovoproducto, ovomucoide, merengue/meringue,
+      rompope/sabajón/eggnog, clara en polvo, clara deshidratada, clara pasteurizada`,
+  },
+  {
+    ...egg,
+    kind: 'processed',
+    adds: ['fat'],
+    hasAllergenFreeVariant: true,
+    phrases: 'mayonesa/mayonnaise, alioli/aioli',
+  },
+];

@@ -1,0 +1,48 @@
+import type { VocabularyGroup } from '../term.ts';
+import { combinePhrases } from './notation.ts';
+
+export const saltSugarFat: VocabularyGroup[] = [
+  { kind: 'food', adds: ['salt'], phrases: 'sal/salt/cloruro de sodio/sodium chloride/nacl' },
+  {
+    kind: 'processed',
+    adds: ['salt'],
+    phrases: 'salmuera/brine, salado/salada/salted, sal de cura/sal curante, consomé, encurtido/pickle',
+  },
+  {
+    kind: 'food',
+    adds: ['sugar'],
+    phrases: `azúcar/sugar/sacarosa/sucrose/azúcar de caña/cane sugar, panela/piloncillo/chancaca/panela de caña,
+      miel de caña/miel de panela/melado/melao/melaza/molasses`,
+  },
+  {
+    kind: 'processed',
+    adds: ['sugar'],
+    phrases: `jarabe/sirope/syrup, almíbar, glucosa/glucose, dextrosa/dextrose, fructosa/fructose/fructuosa,
+      maltosa/maltose, galactosa, trehalosa, isomaltulosa, jmaf, agave, maple/arce, ${combinePhrases('miel de', 'agave, maple, arce, maíz, yacón')},
+      azucarado/azucarada/endulzado/endulzada/sweetened, caramelizado/caramelizada/garapiñado, confitado/confitada/candied,
+      cristalizado/cristalizada, glaseado/glaseada, mermelada/jam/confitura, jalea/jelly, bocadillo, con dulce,
+      néctar, masmelo/malvavisco/marshmallow, fondant, grajea/gragea, candy, confite, jugo de caña/cane juice/guarapo,
+      ${combinePhrases('jugo, zumo', 'concentrado')}, concentrado de jugo, concentrado de fruta, juice concentrate,
+      chocolate/chocolatina, cobertura`,
+  },
+  {
+    kind: 'processed',
+    adds: ['sweetener'],
+    phrases:
+      'poliol/polialcohol/sugar alcohol, fruto del monje/fruta del monje/monk fruit/luo han guo, fenilcetonúricos',
+  },
+  { kind: 'additiveClass', adds: ['sweetener'], phrases: 'edulcorante/sweetener' },
+  { kind: 'form', adds: ['fat'], phrases: 'aceite/oil, grasa/fat, oleína/olein, estearina/stearin' },
+  {
+    kind: 'processed',
+    adds: ['fat'],
+    phrases: `margarina/margarine, shortening, manteca vegetal, manteca de cacao/mantequilla de cacao/cocoa butter/
+      cacao butter, manteca de karité/shea butter, frito/frita/fried/prefrito/prefrita, triglicéridos/mct,
+      hidrogenado/hidrogenada/hydrogenated, interesterificado/interesterificada`,
+  },
+  {
+    kind: 'descriptor',
+    phrases: `${combinePhrases('0, bajo en, baja en, reducido en, reducida en, low, reduced', 'grasa, azúcar, sal, sodio, fat, sugar, sodium')},
+      materia grasa, nonfat, lowfat, unsalted, unsweetened, aceite esencial, essential oil`,
+  },
+];
