@@ -1,0 +1,51 @@
+import type { ExpoConfig } from 'expo/config';
+
+const identifier = 'co.pilas.app';
+const brandBackground = '#1b1330';
+const cameraPermission = 'Pilas usa la cámara para leer códigos de barras y fotografiar etiquetas.';
+
+const config: ExpoConfig = {
+  name: 'Pilas',
+  slug: 'pilas',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { es: './locales/es.json', en: './locales/en.json' },
+  ios: {
+    bundleIdentifier: identifier,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleDevelopmentRegion: 'es', CFBundleAllowMixedLocalizations: true },
+  },
+  android: {
+    package: identifier,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon-monochrome.png',
+      backgroundColor: brandBackground,
+    },
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+    ],
+  },
+  plugins: [
+    ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false }],
+    [
+      'expo-audio',
+      { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
+    ],
+    ['expo-image-picker', { cameraPermission, photosPermission: false, microphonePermission: false }],
+    ['expo-localization', { supportedLocales: ['es', 'en'] }],
+    [
+      'expo-splash-screen',
+      { image: './assets/splash-icon.png', imageWidth: 160, backgroundColor: brandBackground },
+    ],
+  ],
+};
+
+export default config;

@@ -1,0 +1,36 @@
+import { useLocales } from 'expo-localization';
+import { useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppContext } from '../hooks/useAppContext';
+import { useSettings } from '../hooks/useSettings';
+import { useEntitlementRefresh } from '../hooks/useSubscription';
+import { selectLanguage } from '../i18n/createI18n';
+import { RootNavigator } from '../navigation/RootNavigator';
+import { ThemePreferenceContext } from '../theme';
+import { SnackbarProvider } from './ui';
+
+/** Applies the stored theme and language around the navigator. */
+export function AppShell({ onReady }: { onReady: () => void }) {
+  const { services } = useAppContext();
+  const { i18n } = useTranslation();
+  const settings = useSettings();
+  const systemLanguage = selectLanguage(useLocales());
+  const language = settings.language === 'system' ? systemLanguage : settings.language;
+  useEntitlementRefresh();
+
+  useLayoutEffect(() => {
+    if (i18n.language !== language) void i18n.changeLanguage(language);
+  }, [i18n, language]);
+
+  useLayoutEffect(() => {
+    services.setNativeTheme(settings.theme);
+  }, [services, settings.theme]);
+
+  return (
+    <ThemePreferenceContext value={settings.theme}>
+      <SnackbarProvider>
+        <RootNavigator onReady={onReady} />
+      </SnackbarProvider>
+    </ThemePreferenceContext>
+  );
+}

@@ -1,0 +1,3 @@
+import type { assistant as spanish } from '../es/assistant';
+
+export const assistant: typeof spanish = {};

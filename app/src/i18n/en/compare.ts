@@ -1,0 +1,3 @@
+import type { compare as spanish } from '../es/compare';
+
+export const compare: typeof spanish = {};

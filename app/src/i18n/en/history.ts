@@ -1,0 +1,3 @@
+import type { history as spanish } from '../es/history';
+
+export const history: typeof spanish = {};

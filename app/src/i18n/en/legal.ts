@@ -1,0 +1,3 @@
+import type { legal as spanish } from '../es/legal';
+
+export const legal: typeof spanish = {};

@@ -1,0 +1,3 @@
+import type { report as spanish } from '../es/report';
+
+export const report: typeof spanish = {};

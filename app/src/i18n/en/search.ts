@@ -1,0 +1,3 @@
+import type { search as spanish } from '../es/search';
+
+export const search: typeof spanish = {};
