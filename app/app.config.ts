@@ -24,7 +24,7 @@ const config: ExpoConfig = {
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/adaptive-icon-monochrome.png',
-      backgroundColor: brandBackground,
+      backgroundColor: '#2f2350',
     },
     blockedPermissions: [
       'android.permission.RECORD_AUDIO',

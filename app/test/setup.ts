@@ -1,0 +1,38 @@
+import { configure } from '@testing-library/react-native';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { resetFakeCamera } from './fakeCamera';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('expo-camera', () => require('./fakeCamera').expoCameraMock);
+jest.mock('expo-font', () => ({
+  ...jest.requireActual('expo-font'),
+  useFonts: () => [true],
+  isLoaded: () => true,
+}));
+jest.mock('expo-localization', () => {
+  const getLocales = () => [{ languageCode: 'en' }];
+  return { getLocales, useLocales: getLocales };
+});
+
+configure({ asyncUtilTimeout: 15_000 });
+
+// The cache's garbage collection timers would otherwise keep the Jest worker alive for five minutes.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
+  clearTimeout: (timeout) => clearTimeout(timeout),
+  setInterval: (callback, delay) => setInterval(callback, delay).unref(),
+  clearInterval: (interval) => clearInterval(interval),
+});
+notifyManager.setNotifyFunction((notify) => {
+  const wasActEnvironment = globalThis.IS_REACT_ACT_ENVIRONMENT;
+  // Query results arrive between a test's awaits, where React would warn about a missing act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  notify();
+  globalThis.IS_REACT_ACT_ENVIRONMENT = wasActEnvironment;
+});
+
+beforeEach(resetFakeCamera);
+afterEach(() => jest.useRealTimers());
