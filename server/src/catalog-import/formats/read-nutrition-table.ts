@@ -1,0 +1,68 @@
+import { convertServingToPer100 } from '@pilas/core/contribution';
+import type { Quantity } from '@pilas/core/quantity';
+import { isObject, readNumber, type ExportRow, type NutritionTable } from './export-row.ts';
+
+const energyIds = ['energy-kcal', 'energy-kj', 'energy'];
+
+/** In a smaller serving, the label's rounding hides whole nutrients. */
+const minServingSize = 5;
+
+/** Reads either nutrition schema of the dump, or the nutrient columns of the tab-separated export. */
+export function readNutritionTable(row: ExportRow, serving: Quantity | null): NutritionTable {
+  const aggregatedSet = isObject(row.nutrition) ? row.nutrition.aggregated_set : null;
+  if (isObject(aggregatedSet)) return readAggregatedSet(aggregatedSet);
+
+  const asSoldTable = readNutriments(row, 'asSold', serving);
+  if (hasEnergy(asSoldTable)) return asSoldTable;
+  const preparedTable = readNutriments(row, 'prepared', serving);
+  return hasEnergy(preparedTable) ? preparedTable : asSoldTable;
+}
+
+function hasEnergy(table: NutritionTable): boolean {
+  return energyIds.some((id) => table.getAmount(id) !== null);
+}
+
+/** "> 5 g" gives no usable amount, whereas "< 0.5 g" is read as its limit. */
+function isLowerBound(modifier: unknown): boolean {
+  return modifier === '>' || modifier === '>=';
+}
+
+function readAggregatedSet({ per, preparation, nutrients }: Record<string, unknown>): NutritionTable {
+  return {
+    preparation: preparation === 'prepared' ? 'prepared' : 'asSold',
+    isPerVolume: per === '100ml',
+    marksEstimates: true,
+    getAmount(id) {
+      const nutrient = isObject(nutrients) ? nutrients[id] : null;
+      if (!isObject(nutrient) || nutrient.source === 'estimate' || isLowerBound(nutrient.modifier))
+        return null;
+      return readNumber(nutrient.value);
+    },
+  };
+}
+
+function readNutriments(
+  row: ExportRow,
+  preparation: NutritionTable['preparation'],
+  serving: Quantity | null,
+): NutritionTable {
+  const nutriments = isObject(row.nutriments) ? row.nutriments : row;
+  const isPrepared = preparation === 'prepared';
+  const per = isPrepared ? row.nutrition_data_prepared_per : row.nutrition_data_per;
+  // A serving in g beside prepared values is the mass of the powder, not that of the prepared food.
+  const isServingUsable =
+    serving && serving.amount >= minServingSize && (!isPrepared || serving.unit === 'ml');
+  return {
+    preparation,
+    isPerVolume: per === '100ml' || (isPrepared && serving?.unit === 'ml'),
+    marksEstimates: false,
+    getAmount(id) {
+      const field = isPrepared ? `${id}_prepared` : id;
+      if (isLowerBound(nutriments[`${field}_modifier`])) return null;
+      const amount = readNumber(nutriments[`${field}_100g`]);
+      if (amount !== null || !isServingUsable) return amount;
+      const servingAmount = readNumber(nutriments[`${field}_serving`]);
+      return servingAmount === null ? null : convertServingToPer100(servingAmount, serving.amount);
+    },
+  };
+}
