@@ -24,6 +24,9 @@ CREATE TABLE products (
   -- Derived from the facts on every write. assessment is json, not jsonb, since it is only read whole.
   assessment json NOT NULL,
   score smallint CHECK (score BETWEEN 0 AND 100),
+  -- Ascends from the best score to the unscored products.
+  score_rank smallint GENERATED ALWAYS AS (coalesce(100 - score, 101)) STORED,
+  search_vector tsvector NOT NULL,
   analyzer_version integer NOT NULL,
   rules_version integer NOT NULL,
 
@@ -32,9 +35,13 @@ CREATE TABLE products (
   updated_at timestamptz NOT NULL DEFAULT now()
 );
 
--- Alternatives and browsing: best score first, unscored products last.
-CREATE INDEX products_category_score_index ON products (category_id, coalesce(-score, 1), barcode)
+-- Alternatives and browsing.
+CREATE INDEX products_category_score_index ON products (category_id, score_rank, barcode)
   WHERE status = 'published' AND category_id IS NOT NULL;
 
 -- Rescoring.
 CREATE INDEX products_version_index ON products (analyzer_version, rules_version);
+
+-- Search. A pending list would be scanned once for each step of a search, so fastupdate is off.
+CREATE INDEX products_search_index ON products USING gin (search_vector) WITH (fastupdate = off)
+  WHERE status = 'published';

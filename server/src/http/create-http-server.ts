@@ -19,7 +19,7 @@ import {
 import type { Config } from '../config.ts';
 import { sendError } from './errors.ts';
 import { HttpError } from './http-error.ts';
-import { createLoggerOptions, logResponse, type LogStream } from './logging.ts';
+import { createLoggerOptions, PrivateLogController, type LogStream } from './logging.ts';
 
 /** A Fastify instance whose routes take zod schemas. */
 export type HttpServer = FastifyInstance<
@@ -45,7 +45,7 @@ export async function createHttpServer(
 ): Promise<HttpServer> {
   const server = Fastify({
     logger: createLoggerOptions(logStream),
-    disableRequestLogging: true,
+    logController: new PrivateLogController(),
     trustProxy: config.trustProxy,
     bodyLimit: maxBodyBytes,
     requestTimeout: requestTimeoutMs,
@@ -57,7 +57,6 @@ export async function createHttpServer(
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(sendError);
-  server.addHook('onResponse', logResponse);
 
   await server.register(helmet);
   await server.register(rateLimit, { max: config.rateLimitPerMinute, timeWindow: '1 minute' });

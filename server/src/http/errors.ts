@@ -1,7 +1,10 @@
-import type { ErrorResponse } from '@pilas/core/api';
+import { errorResponseSchema, type ErrorResponse } from '@pilas/core/api';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isDatabaseUnavailable } from '../database/errors.ts';
 import { HttpError } from './http-error.ts';
+
+/** The entries that document the error envelope in a route's response schema. */
+export const errorResponses = { '4xx': errorResponseSchema, '5xx': errorResponseSchema };
 
 const codesByStatus: Record<number, string> = {
   403: 'forbidden',

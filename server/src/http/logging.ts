@@ -1,4 +1,4 @@
-import type { FastifyReply, FastifyRequest, FastifyServerOptions } from 'fastify';
+import { LogController, type FastifyReply, type FastifyRequest, type FastifyServerOptions } from 'fastify';
 
 /** Receives one line of JSON for each log entry. */
 export interface LogStream {
@@ -21,13 +21,31 @@ export function createLoggerOptions(stream: LogStream | undefined): FastifyServe
   };
 }
 
-/** Logs the route pattern and never the URL, which holds the barcode or the search term. */
-export function logResponse(request: FastifyRequest, reply: FastifyReply, done: () => void): void {
-  request.log.info({
-    method: request.method,
-    route: request.routeOptions.url,
-    statusCode: reply.statusCode,
-    durationMs: Math.round(reply.elapsedTime),
-  });
-  done();
+/** Replaces the log entries of Fastify that hold a URL, and with it a barcode or a search term. */
+export class PrivateLogController extends LogController {
+  constructor() {
+    super({ disableRequestLogging: true });
+  }
+
+  override requestCompleted(
+    error: Error | null | undefined,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): void {
+    request.log.info({
+      method: request.method,
+      route: request.routeOptions.url,
+      statusCode: reply.statusCode,
+      durationMs: Math.round(reply.elapsedTime),
+      err: error ?? undefined,
+    });
+  }
+
+  override replyAlreadySent(_error: Error, request: FastifyRequest): void {
+    request.log.warn({ req: request }, 'The reply was already sent');
+  }
+
+  override headersAlreadySent(_error: Error, request: FastifyRequest): void {
+    request.log.warn({ req: request }, 'The headers were already sent');
+  }
 }

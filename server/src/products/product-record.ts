@@ -1,6 +1,7 @@
 import type { Product } from '@pilas/core/api';
 import { analyzerVersion, assessProduct, type ProductFacts } from '@pilas/core/product';
 import type { ScoringRules } from '@pilas/core/scoring';
+import { buildSearchVector } from '../search/search-vector.ts';
 
 /** Everything that is stored about a product and is not derived: its label facts and their origin. */
 export type ProductRecord = ProductFacts &
@@ -43,7 +44,7 @@ const columnsByField = {
 const recordFields = Object.keys(columnsByField) as (keyof ProductRecord)[];
 
 export const recordColumns = Object.values(columnsByField);
-export const derivedColumns = ['assessment', 'score', 'analyzer_version', 'rules_version'];
+export const derivedColumns = ['assessment', 'score', 'search_vector', 'analyzer_version', 'rules_version'];
 
 /** The SQL expression that formats a timestamptz column as `Date.prototype.toISOString` does. */
 function selectTimestamp(column: string): string {
@@ -80,6 +81,7 @@ export function deriveColumnValues(record: ProductRecord, rules: ScoringRules) {
   return {
     assessment,
     score: scoreResult.status === 'scored' ? scoreResult.score : null,
+    search_vector: buildSearchVector(record, scoreResult.status === 'scored'),
     analyzer_version: analyzerVersion,
     rules_version: rules.version,
   };

@@ -1,6 +1,7 @@
 import type { Product } from '@pilas/core/api';
 import type { Queryable } from '../database/pool.ts';
 import { getCurrentScoringRules } from '../reference-data/scoring-rules-repository.ts';
+import { addSearchWords } from '../search/vocabulary-repository.ts';
 import {
   derivedColumns,
   productSelectList,
@@ -65,6 +66,7 @@ export async function findProductRecord(
 /** Assesses `record` with the current rules, and inserts it or replaces the stored product. */
 export async function saveProduct(database: Queryable, record: ProductRecord): Promise<Product> {
   const rules = await getCurrentScoringRules(database);
+  await addSearchWords(database, [record]);
   const { rows } = await database.query<ProductRow>(
     `WITH ${incomingSql} ${upsertSql} RETURNING ${productSelectList}`,
     [JSON.stringify([toColumnValues(record, rules)])],
@@ -89,6 +91,7 @@ export async function hideProduct(database: Queryable, barcode: string): Promise
 export async function importProducts(database: Queryable, records: ProductRecord[]): Promise<ImportCounts> {
   const rules = await getCurrentScoringRules(database);
   const uniqueRecords = [...new Map(records.map((record) => [record.barcode, record])).values()];
+  await addSearchWords(database, uniqueRecords);
   const { rows } = await database.query<Omit<ImportCounts, 'unchanged'>>(
     `WITH ${incomingSql},
      written AS (

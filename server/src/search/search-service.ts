@@ -1,0 +1,67 @@
+import type { SearchResponse } from '@pilas/core/api';
+import { leafCategories } from '@pilas/core/categories';
+import type { Queryable } from '../database/pool.ts';
+import { buildPage, firstPageCursor, pageSize, type Cursor, type RankedProduct } from './cursor.ts';
+import { listCategoryProducts, runSearchSteps } from './search-repository.ts';
+import { buildSearchSteps, getStepTier, type MatchTier, type SearchTerms } from './search-steps.ts';
+import { findCorrections } from './spelling.ts';
+import { splitWords } from './words.ts';
+
+export interface SearchRequest {
+  q?: string;
+  /** A leaf or a parent. */
+  categoryId?: string;
+  cursor?: Cursor;
+}
+
+/** Later words are ignored. */
+const maxQueryWordCount = 8;
+
+/** With fewer words, a product that lacks one of them is too far from the request. */
+const minWordCountForOmission = 3;
+
+/** Searches by name and brand. Without text it lists the category, and without either it returns nothing. */
+export async function searchProducts(
+  database: Queryable,
+  { q = '', categoryId, cursor = firstPageCursor }: SearchRequest,
+): Promise<SearchResponse> {
+  const categoryIds = categoryId ? listLeafIds(categoryId) : null;
+  if (categoryIds && q.trim() === '') {
+    return buildPage(await listCategoryProducts(database, categoryIds, cursor, pageSize + 1));
+  }
+  const words = splitWords(q).slice(0, maxQueryWordCount);
+  if (words.length === 0) return buildPage([]);
+  return buildPage(await findMatches(database, { words, corrections: [], categoryIds }, cursor));
+}
+
+function listLeafIds(categoryId: string): string[] {
+  return leafCategories
+    .filter(({ id, parentId }) => id === categoryId || parentId === categoryId)
+    .map(({ id }) => id);
+}
+
+/** Runs the tiers from best to worst. Spelling is corrected only when the literal matches leave room. */
+async function findMatches(
+  database: Queryable,
+  terms: SearchTerms,
+  cursor: Cursor,
+): Promise<RankedProduct[]> {
+  const matches: RankedProduct[] = [];
+  const appendMatches = async (tierTerms: SearchTerms, tiers: MatchTier[]) => {
+    const steps = buildSearchSteps(tierTerms, tiers);
+    matches.push(...(await runSearchSteps(database, steps, cursor, pageSize + 1 - matches.length)));
+  };
+
+  await appendMatches(terms, ['wholeName', 'leadingWords', 'words', 'leadingPrefixes', 'prefixes']);
+  if (matches.length > pageSize) return matches;
+
+  const correctedTerms = { ...terms, corrections: await findCorrections(database, terms.words) };
+  await appendMatches(correctedTerms, ['closeSpelling', 'distantSpelling']);
+
+  const hasNoFullMatch =
+    matches.length === 0 && (cursor === firstPageCursor || getStepTier(cursor.rank) === 'allButOneWord');
+  if (hasNoFullMatch && terms.words.length >= minWordCountForOmission) {
+    await appendMatches(correctedTerms, ['allButOneWord']);
+  }
+  return matches;
+}
