@@ -9,9 +9,9 @@ export const snackSamples: SampleLabel[] = [
     categoryId: 'potatoChips',
     quantity: '105 g',
     servingSize: 25,
-    nutritionTable: [545, 35, 15, 0.2, 52, 2.4, 5, 3, 5.5, 920],
+    nutritionTable: [545, 35, 15, 0.7, 52, 2.4, 5, 3, 5.5, 920],
     ingredientsText:
-      'Papa, aceite de palma, sal, azúcar, glutamato monosódico, suero de leche, grasa de pollo, cebolla en polvo, colorantes (tartrazina, amarillo No. 6), antioxidantes (BHA, BHT). Puede contener trazas de soya y gluten.',
+      'Papa, aceite vegetal parcialmente hidrogenado, sal, azúcar, glutamato monosódico, suero de leche, grasa de pollo, cebolla en polvo, colorantes (tartrazina, amarillo No. 6, rojo 40), antioxidantes (BHA, BHT). Puede contener trazas de soya y gluten.',
   },
   {
     barcode: '9520018000027',

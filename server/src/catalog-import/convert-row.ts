@@ -3,6 +3,7 @@ import { classifyBarcode, parseBarcode } from '@pilas/core/barcode';
 import { analyzeIngredients, type IngredientAnalysis } from '@pilas/core/ingredients';
 import { parseQuantity } from '@pilas/core/quantity';
 import type { ProductRecord } from '../products/product-repository.ts';
+import { compositeCategories } from './categories/category-profiles.ts';
 import { detectCategory } from './categories/detect-category.ts';
 import { detectLiquid } from './detect-liquid.ts';
 import { colombiaTag, readCode, readNumber, readTags, type ExportRow } from './formats/export-row.ts';
@@ -16,6 +17,9 @@ export type RowSkipReason = 'otherCountry' | 'invalidBarcode' | 'storeInternal' 
 
 export type RowResult =
   { status: 'kept'; record: ProductRecord } | { status: 'skipped'; reason: RowSkipReason };
+
+/** Longer lists are not analyzed a second time. */
+const maxSingleFoodLength = 120;
 
 const nonFoodTags = ['en:non-food-products', 'en:open-beauty-facts', 'en:open-pet-food-facts'];
 
@@ -98,7 +102,7 @@ function buildRecord(row: ExportRow, barcode: string): ProductRecord {
     table.marksEstimates || (nutrients.addedSugarsG === 0 && namesNoSugar(getAnalysis()));
   if (!isAddedSugarsTrusted) nutrients.addedSugarsG = null;
 
-  return {
+  const record: ProductRecord = {
     barcode,
     name,
     brand,
@@ -116,6 +120,22 @@ function buildRecord(row: ExportRow, barcode: string): ProductRecord {
     status: 'published',
     moderatedAt: null,
   };
+  const isShortList = ingredientsText !== null && ingredientsText.length <= maxSingleFoodLength;
+  return isShortList && compositeCategories.has(categoryId)
+    ? discardListFragment(record, getAnalysis())
+    : record;
+}
+
+/** "Leche" as the whole list of a fruit yogurt would exempt it from seals, and clear every other allergen. */
+function discardListFragment(record: ProductRecord, analysis: IngredientAnalysis | null): ProductRecord {
+  if (!analysis?.isSinglePlainFood) return record;
+  const { allergenTags, traceTags } = record.declaredTags;
+  const declaredTags = {
+    ...record.declaredTags,
+    allergenTags: [...new Set([...allergenTags, ...analysis.allergens.map(({ allergen }) => allergen)])],
+    traceTags: [...new Set([...traceTags, ...analysis.traces.map(({ allergen }) => allergen)])],
+  };
+  return { ...record, ingredientsText: null, declaredTags };
 }
 
 function namesNoSugar(analysis: IngredientAnalysis | null): boolean {

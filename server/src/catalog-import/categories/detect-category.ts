@@ -4,7 +4,7 @@ import { nutrientKeys, type NutrientAmounts } from '@pilas/core/nutrients';
 import { minPowderEnergyKcal, powderCategoryIds, readyToDrinkCategoryIds } from './category-profiles.ts';
 import { listCategoryEntries, matchName, matchVariant } from './match-name.ts';
 import { createPhraseMatcher, parsePhrases, splitWords } from './phrases.ts';
-import { neutralWords, plainFoodRules, type NutrientRanges } from './plain-food-rules.ts';
+import { additionPhrases, neutralWords, plainFoodRules, type NutrientRanges } from './plain-food-rules.ts';
 import { broadTags, specificTags, unmappedTags, type TagsByCategory } from './tag-rules.ts';
 
 export interface CategoryEvidence {
@@ -33,24 +33,22 @@ const excludedTags = new Set(splitTags(unmappedTags));
 const namesNoAlcohol = createPhraseMatcher(
   'sin alcohol, cero, zero, alcohol free, non alcoholic, pasas, raiz',
 );
-const namesAddition = createPhraseMatcher(`con azucar, con dulce, con sal, azucarada, endulzado, sabor, salsa,
-  almibar, frito, frita, apanado, chocolate`);
-const plainWordsByCategory = new Map(
-  listCategoryEntries(plainFoodRules).map(([id, { words }]) => [
-    id,
-    new Set(parsePhrases(`${words},${neutralWords}`)),
-  ]),
+const namesAddition = createPhraseMatcher(additionPhrases);
+const neutralWordSet = new Set(parsePhrases(neutralWords));
+const foodWordsByCategory = new Map(
+  listCategoryEntries(plainFoodRules).map(([id, { words }]) => [id, new Set(parsePhrases(words))]),
 );
 
 /** Returns the leaf category of a product, or null when the evidence is missing or contradictory. */
 export function detectCategory(evidence: CategoryEvidence): LeafCategoryId | null {
   const { categoryTags } = evidence;
-  if (categoryTags.some((tag) => excludedTags.has(tag))) return null;
+  const specificId = matchSpecificTags(categoryTags);
+  if (!specificId && categoryTags.some((tag) => excludedTags.has(tag))) return null;
 
-  const words = splitWords(evidence.name ?? '');
+  // "Sabor original" means that the product has no added flavor.
+  const words = splitWords(evidence.name?.replace(/sabor original/i, '') ?? '');
   const brandWords = splitWords(evidence.brand ?? '');
   const nameId = matchName(words, brandWords);
-  const specificId = matchSpecificTags(categoryTags);
   const broadId = matchBroadTags(categoryTags);
   const candidateId = chooseCandidate(specificId, nameId) ?? broadId;
   if (candidateId === null) return null;
@@ -62,7 +60,7 @@ export function detectCategory(evidence: CategoryEvidence): LeafCategoryId | nul
   return confirmPlainFood(categoryId, { ...evidence, words: ownWords, isTagged });
 }
 
-/** A tag outranks the name, except that it cannot exempt a product whose name identifies another food. */
+/** A tag is the more precise within a parent category. Across parents the tag is usually the wrong one. */
 function chooseCandidate(tagId: LeafCategoryId | null, nameId: LeafCategoryId | null): LeafCategoryId | null {
   const tagCategory = findCategory(tagId);
   const nameCategory = findCategory(nameId);
@@ -78,7 +76,7 @@ function correctPhysicalForm(categoryId: LeafCategoryId, evidence: CategoryEvide
 
 /**
  * Keeps a category that grants an exemption or withholds the score only if nothing on the label contradicts
- * it. Without a supporting tag or a one-ingredient list, every word of the name must describe the plain food.
+ * it, and the whole name, the ingredient list or the nutrients support it.
  */
 function confirmPlainFood(
   categoryId: LeafCategoryId,
@@ -87,15 +85,20 @@ function confirmPlainFood(
   const rule = plainFoodRules[categoryId];
   if (!rule) return categoryId;
 
+  const { words, nutrients } = evidence;
   const analysis = evidence.getAnalysis();
   const hasAdditions = rule.processedCategoryId && analysis && hasAddedSugarOrSalt(analysis);
-  if (hasAdditions || namesAddition(evidence.words)) return rule.processedCategoryId ?? null;
+  if (hasAdditions || namesAddition(words)) return rule.processedCategoryId ?? null;
 
-  const plainWords = plainWordsByCategory.get(categoryId);
-  const hasPlainName = evidence.words.every((word) => plainWords?.has(word));
-  const isSupported = hasPlainName || evidence.isTagged || analysis?.isSinglePlainFood;
-  if (isSupported && isWithinRanges(evidence.nutrients, rule.ranges)) return categoryId;
-  return categoryId === 'plainYogurt' ? 'flavoredYogurt' : null;
+  const isFoodWord = (word: string) => foodWordsByCategory.get(categoryId)?.has(word) ?? false;
+  const hasPlainName = words.every((word) => isFoodWord(word) || neutralWordSet.has(word));
+  const isTagConfirmed = evidence.isTagged && (words.some(isFoodWord) || nutrients.energyKcal !== null);
+  // Zeros describe a sweetened water as well as a plain one.
+  const isMeasured =
+    nutrients.energyKcal !== 0 && nutrientKeys.every((key) => !rule.ranges[key] || nutrients[key] !== null);
+  const isSupported = hasPlainName || isTagConfirmed || isMeasured || analysis?.isSinglePlainFood;
+  if (isSupported && isWithinRanges(nutrients, rule.ranges)) return categoryId;
+  return rule.isUsuallyProcessed ? (rule.processedCategoryId ?? null) : null;
 }
 
 function hasAddedSugarOrSalt({ addedSugar, addedSalt, sweeteners }: IngredientAnalysis): boolean {

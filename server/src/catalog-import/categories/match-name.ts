@@ -15,7 +15,7 @@ type CategoryResolver = (words: string[]) => LeafCategoryId | null;
 const maxPhraseWordCount = 6;
 const flavors = new Set(parsePhrases(flavorWords));
 const fillers = new Set(parsePhrases(fillerWords));
-const connectors = new Set(parsePhrases('with, in, and, de, con, en, y, sabor, para'));
+const connectors = new Set(parsePhrases('with, in, and, for, de, con, en, y, sabor, para'));
 
 export function listCategoryEntries<Value>(table: Partial<Record<LeafCategoryId, Value>>) {
   return Object.entries(table) as [LeafCategoryId, Value][];

@@ -11,12 +11,19 @@ export interface PlainFoodRule {
   ranges: NutrientRanges;
   /** The category of a product whose label shows additions. */
   processedCategoryId?: LeafCategoryId;
+  /** True where most products have additions, so that an unconfirmed one is in `processedCategoryId`. */
+  isUsuallyProcessed?: true;
 }
 
 export const neutralWords: PhraseList = `de, del, la, el, en, y, con, sin, para, tipo, x, g, gr, grs, kg, lb, ml, l,
   lt, litro, oz, cc, und, unidades, gramos, bolsa, caja, botella, vaso, frasco, paquete, pack, sixpack, marca,
   exclusiva, premium, natural, organico, organica, organic, ecologico, puro, pura, pure, original, tradicional,
   clasico, clasica, extra, selecto, seleccion, especial, familiar, grande, mini, gluten, free, libre, bio`;
+
+/** In the name of any plain food, these phrases show an addition or a different product. */
+export const additionPhrases: PhraseList = `con azucar, con dulce, con sal, azucarada, endulzado, sabor, salsa, almibar,
+  frito, frita, apanado, chocolate, cacao, vainilla, crema, cream, queso, cheese, lactea, lacteo, untable,
+  rehidratacion, cosmetico, corporal, capilar, facial, micelar, rosas, esencial, inflado, inflada, krispy`;
 
 const dairyWords = `entera, entero, descremada, descremado, semidescremada, semidescremado, semi, parcialmente,
   deslactosada, deslactosado, lactosa, light, grasa, baja, bajo, cabra, vaca, bufala, whole, skim, fat, low`;
@@ -33,14 +40,19 @@ const dryFoodRanges: NutrientRanges = { energyKcal: [250, 700], sodiumMg: [0, 10
 export const plainFoodRules: Partial<Record<LeafCategoryId, PlainFoodRule>> = {
   plainMilk: {
     words: milkWords,
-    ranges: { energyKcal: [25, 110], sugarsG: [0, 6] },
+    ranges: { energyKcal: [25, 110], sugarsG: [0, 6], sodiumMg: [0, 120] },
     processedCategoryId: 'flavoredMilk',
+  },
+  milkPowder: {
+    words: `${milkWords}, polvo, instantanea, klim`,
+    ranges: { sugarsG: [25, 60], proteinG: [15, 40] },
   },
   plainYogurt: {
     words: `${dairyWords}, yogur, yogurt, yoghurt, griego, greek, plain, dulce, azucar, anadido, estilo,
       probioticos, cuchareable, bebible, endulzar, artesanal`,
-    ranges: { sugarsG: [0, 7] },
+    ranges: { energyKcal: [25, 150], sugarsG: [0, 7] },
     processedCategoryId: 'flavoredYogurt',
+    isUsuallyProcessed: true,
   },
   eggs: {
     words: 'huevo, egg, a, aa, aaa, b, jumbo, rojo, blanco, gallina, codorniz, campesino, fresco, pastoreo',
@@ -60,8 +72,9 @@ export const plainFoodRules: Partial<Record<LeafCategoryId, PlainFoodRule>> = {
   plainNuts: {
     words: `mani, cacahuate, almendra, nuez, nueces, pistacho, maranon, macadamia, pecan, nogal, brasil, semilla,
       chia, linaza, girasol, calabaza, entera, cruda, crudo, tostado, tostada, molida, laminada, almonds`,
-    ranges: { sodiumMg: [0, 50], sugarsG: [0, 10] },
+    ranges: { energyKcal: [400, 800], sodiumMg: [0, 50], sugarsG: [0, 10] },
     processedCategoryId: 'seasonedNuts',
+    isUsuallyProcessed: true,
   },
   rice: {
     words: `${cerealWords}, semilla, grano, largo, parbolizado, parboiled, basmati, jazmin, arborio, sushi, perlada,
@@ -72,20 +85,24 @@ export const plainFoodRules: Partial<Record<LeafCategoryId, PlainFoodRule>> = {
     words: `frijol, lenteja, garbanzo, arveja, seca, seco, cargamanto, bola, roja, rojo, blanco, blanquillo, negro,
       verde, lima, radical, calima, zaragoza, cabecita, negra, nima`,
     ranges: dryFoodRanges,
-    processedCategoryId: 'cannedVegetables',
   },
   flours: {
     words: `${cerealWords}, harina, flour, fecula, almidon, yuca, almendra, coco, garbanzo, platano, sagu`,
     ranges: dryFoodRanges,
-    processedCategoryId: 'bakingMixes',
   },
   oils: {
     words: `aceite, oil, oliva, olive, virgen, virgin, extravirgen, girasol, sunflower, canola, soya, maiz, palma,
       coco, coconut, aguacate, avocado, ajonjoli, vegetal, mezcla, refinado, comestible, cocina, spray`,
     ranges: { totalFatG: [80, 100], sodiumMg: [0, 50] },
   },
-  freshFruit: { words: '', ranges: { energyKcal: [0, 200], sodiumMg: [0, 50], sugarsG: [0, 20] } },
-  freshVegetables: { words: '', ranges: { energyKcal: [0, 150], sodiumMg: [0, 100], totalFatG: [0, 3] } },
+  freshFruit: {
+    words: 'fruta, fresca, congelada',
+    ranges: { energyKcal: [0, 200], sodiumMg: [0, 50], sugarsG: [0, 20] },
+  },
+  freshVegetables: {
+    words: 'verdura, vegetales, fresca, congelada',
+    ranges: { energyKcal: [0, 150], sodiumMg: [0, 100], totalFatG: [0, 3] },
+  },
   honey: {
     words: 'miel, honey, abeja, multifloral, flores, cruda, raw, virgen, silvestre',
     ranges: { energyKcal: [250, 420], totalFatG: [0, 1] },

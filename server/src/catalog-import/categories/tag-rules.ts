@@ -9,7 +9,7 @@ export const specificTags: TagsByCategory = {
   babyFood: 'baby-foods cereals-for-babies',
   iceCream: 'ice-creams-and-sorbets ice-creams ice-pops',
   bakingMixes: 'baking-mixes pancake-mixes cake-mixes',
-  dessertMixes: 'dessert-mixes mixes-for-jelly-desserts',
+  dessertMixes: 'mixes-for-jelly-desserts',
   meatSubstitutes: 'meat-alternatives meat-analogues tofu textured-vegetable-protein',
   proteinPowders: 'protein-powders',
   cerealBars: 'cereal-bars protein-bars energy-bars nut-bars',
@@ -85,13 +85,14 @@ export const specificTags: TagsByCategory = {
 export const broadTags: TagsByCategory = {
   alcoholicDrinks: 'alcoholic-beverages',
   drinkMixes: 'dehydrated-beverages',
+  dessertMixes: 'dessert-mixes',
   coffee: 'coffees instant-coffees',
   tea: 'teas herbal-teas',
   flavoredYogurt: 'yogurts yogurt-drinks fermented-milk-drinks',
   cream: 'creams sour-creams',
   plainMilk: 'milks',
   water: 'waters',
-  eggs: 'chicken-eggs fresh-eggs eggs',
+  eggs: 'chicken-eggs fresh-eggs',
   cookies: 'biscuits',
   breakfastCereals: 'breakfast-cereals',
   tortillas: 'flatbreads tortillas',
@@ -116,5 +117,5 @@ export const broadTags: TagsByCategory = {
   freshVegetables: 'fresh-vegetables frozen-vegetables leaf-salads',
 };
 
-/** A product with one of these tags is outside our tree, whatever its other tags say. */
+/** These foods are outside our tree, although a broad tag or their name suggests a category. */
 export const unmappedTags = 'evaporated-milks coconut-milks-and-creams non-alcoholic-beers bread-crumbs';

@@ -1,34 +1,49 @@
 import type { LeafCategoryId } from '@pilas/core/categories';
 import type { PhrasesByCategory } from './name-rules.ts';
 
+const nuts = 'mani, nuez, nueces, almendra, maranon, frutos secos';
+const fermentedMilk = 'yogur, yogurt, yogo, yurt, yagur, fermentado, fermentada';
+const powder = 'polvo, para preparar';
+
 /** Leading words that need a second phrase anywhere in the name. The first matching entry wins. */
 export const genericNouns: Record<string, PhrasesByCategory> = {
   queso: {
     meltingCheese:
-      'doble crema, mozzarella, mozarella, mozzarela, pera, siete cueros, oaxaca, americano, fundido',
+      'doble crema, mozzarella, mozarella, mozzarela, pera, siete cueros, oaxaca, americano, fundido, tajado, tajadas',
     creamCheese: 'crema, untable, para untar, esparcible, mascarpone',
     agedCheese: `parmesano, madurado, maduro, holandes, gouda, cheddar, manchego, gruyere, provolone, emmental,
       brie, camembert, azul, paipa, tilsit, edam, colby, muenster, sabana`,
     freshCheese: 'campesino, fresco, costeno, blanco, panela, ricotta, cottage, feta, cuajada',
   },
   salsa: {
-    mayonnaise: 'mayonesa, rosada, tartara, ranch, cesar, de ajo',
+    mayonnaise: 'mayonesa, rosada, rosa, tartara, ranch, cesar, de ajo',
     ketchup: 'bbq, barbacoa, ketchup, catsup',
     mustard: 'mostaza',
     soySauces: 'soya, soja, negra, inglesa, teriyaki',
     cookingSauces: 'pasta, bolonesa, bolognesa, napolitana, alfredo, carbonara, bechamel, pesto, pomodoro',
     hotSauces: 'picante, aji, habanero, chipotle, jalapeno, sriracha',
+    dips: 'queso',
     syrups: 'chocolate, caramelo, arequipe',
   },
   avena: {
     oats: 'hojuelas, molida, instantanea, integral, sin gluten',
     flavoredMilk: 'vaso, bolsa, botella, alpina, alqueria, colanta',
   },
+  mezcla: {
+    bakingMixes: 'pancake, hot cake, waffle, torta, brownie, galleta, bunuelo, pandebono, pandeyuca',
+    dessertMixes: 'natilla, gelatina, flan, pudin, postre',
+    soups: 'sopa',
+    cocoaPowder: 'milo, achocolatada',
+    drinkMixes: 'bebida, refresco, te',
+    seasonedNuts: nuts,
+  },
+  mix: { seasonedNuts: nuts },
+  barra: { cerealBars: 'cereal, granola, proteina, avena, quinua' },
+  'alimento lacteo': { flavoredYogurt: fermentedMilk },
+  'bebida lactea': { flavoredYogurt: fermentedMilk, flavoredMilk: 'uht, uat, ultra alta, avena' },
   papas: { potatoChips: 'sabor, limon, pollo, bbq, mayonesa, picante, fritas' },
   paleta: { iceCream: 'helado, helada, de agua', candies: 'de caramelo' },
 };
-
-const powder = 'en polvo, polvo, para preparar';
 
 /** Moves a product from its category to a neighboring one when its name contains a phrase. */
 export const categoryVariants: Partial<Record<LeafCategoryId, PhrasesByCategory>> = {
@@ -40,16 +55,16 @@ export const categoryVariants: Partial<Record<LeafCategoryId, PhrasesByCategory>
   flavoredYogurt: { kumis: 'kumis, kefir', plainYogurt: 'natural, plain, sin dulce' },
   water: { flavoredWater: 'sabor, saborizada, limon, limonada, manzana, maracuya, frutos, fresa, jamaica' },
   sodas: { maltDrinks: 'malta' },
-  juices: { drinkMixes: powder, sodas: 'con gas, cola' },
+  juices: { drinkMixes: powder, sodas: 'con gas, cola', icedTea: 'te' },
   icedTea: { drinkMixes: powder },
   sportsDrinks: { drinkMixes: powder },
-  tea: { drinkMixes: 'ice, instantaneo' },
+  tea: { drinkMixes: 'ice, instantaneo, polvo' },
   coffee: { coffeeDrinks: 'capuchino, cappuccino, capuccino, mocaccino, latte, con leche' },
   chocolates: {
     cocoaPowder: 'polvo, instantaneo',
     drinkingChocolate: 'mesa, taza, pastilla, clavos, corona, luker, sol',
   },
-  cakes: { bakingMixes: 'mezcla, premezcla' },
+  cakes: { bakingMixes: 'mezcla, premezcla', iceCream: 'helado' },
   pastries: { bakingMixes: 'mezcla, premezcla' },
   breakfastCereals: { cerealBars: 'barra', babyFood: 'infantil', granola: 'granola, muesli' },
   granola: { cerealBars: 'barra, bar' },
@@ -64,7 +79,10 @@ export const categoryVariants: Partial<Record<LeafCategoryId, PhrasesByCategory>
     seasonedNuts: `sal, salado, salada, salted, confitado, confitada, recubierto, japones, limon, picante,
       enchilado, caramelizado, pasas, miel, dulce, sabor, mezcla, mix`,
   },
-  candies: { chewingGum: 'goma de mascar' },
+  driedFruit: { seasonedNuts: nuts },
+  candies: { chewingGum: 'goma de mascar', gummies: 'gomas, gomitas, masmelo' },
+  dessertMixes: { bakingMixes: 'pancake, hot cake, waffle, torta, brownie' },
+  cannedVegetables: { freshVegetables: 'congelado, congelada' },
   desserts: { dessertMixes: `${powder}, mezcla` },
   honey: { syrups: 'maple, agave, cana, maiz' },
   sugar: { sweeteners: 'stevia, estevia, sucralosa' },
@@ -75,7 +93,10 @@ export const categoryVariants: Partial<Record<LeafCategoryId, PhrasesByCategory>
   pasta: { soups: 'instantanea, ramen' },
   ketchup: { cookingSauces: 'pasta, albahaca, napolitana' },
   salt: { seasonings: 'ajo, cebolla, hierbas, especias, apio' },
-  burgersAndNuggets: { meatSubstitutes: 'vegetal, vegana, vegano, veggie, lenteja, quinua, garbanzo' },
+  burgersAndNuggets: {
+    chocolates: 'chocolate',
+    meatSubstitutes: 'vegetal, vegana, vegano, veggie, lenteja, quinua, garbanzo',
+  },
   sausages: { meatSubstitutes: 'vegetal, vegana, vegano, veggie' },
   readyMeals: { pasta: 'precocida, laminas, doria, monticello' },
 };

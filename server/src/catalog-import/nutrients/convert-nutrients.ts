@@ -75,7 +75,8 @@ function readSodiumMg(table: NutritionTable): number | null {
   if (sodiumG === null) return saltSodiumMg;
 
   const sodiumMg = sodiumG * 1000;
-  const differenceMg = Math.abs(sodiumMg - (saltSodiumMg ?? sodiumMg));
+  // A salt value of 0 beside a sodium value is a form field that was not filled in.
+  const differenceMg = Math.abs(sodiumMg - (saltSodiumMg || sodiumMg));
   return differenceMg <= Math.max(sodiumMg * saltToleranceRatio, 20) ? sodiumMg : null;
 }
 
