@@ -15,13 +15,15 @@ const selection = parseFilters(
 
 const webBuild = await serveWebBuild();
 for (const scenarioName of selection.scenarioNames) {
-  for (const language of selection.languages) {
-    try {
-      await runScenario({ scenarioName, language, selection, webBuildUrl: webBuild.url, outputDirectory });
-    } catch (error) {
-      console.error(`Scenario ${scenarioName} failed in language ${language}. ${String(error)}`);
-      process.exitCode = 1;
-    }
-  }
+  await Promise.all(
+    selection.languages.map((language) =>
+      runScenario({ scenarioName, language, selection, webBuildUrl: webBuild.url, outputDirectory }).catch(
+        (error: unknown) => {
+          console.error(`Scenario ${scenarioName} failed in language ${language}. ${String(error)}`);
+          process.exitCode = 1;
+        },
+      ),
+    ),
+  );
 }
 await webBuild.close();

@@ -31,7 +31,6 @@ interface Fixtures {
 /** The tests of one file share a server and its database. A page error fails the test that caused it. */
 export const it = baseIt.extend<Fixtures>({
   server: [
-    // eslint-disable-next-line no-empty-pattern -- Vitest reads a fixture's dependencies from this pattern.
     async ({}, use) => {
       const server = await startApiServer();
       await use(server);
