@@ -57,6 +57,10 @@ export async function createHttpServer(
   server.setValidatorCompiler(validatorCompiler);
   server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(sendError);
+  // Closing drops only the idle connections. One with a request in flight must not be kept alive after it.
+  server.addHook('preClose', async () => {
+    server.server.keepAliveTimeout = 1;
+  });
 
   await server.register(helmet);
   await server.register(rateLimit, { max: config.rateLimitPerMinute, timeWindow: '1 minute' });
