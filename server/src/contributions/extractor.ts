@@ -1,8 +1,6 @@
-import type { LabelTranscription, PhotoStep } from '@pilas/core/contribution';
+import type { LabelTranscription } from '@pilas/core/contribution';
 import type { ModelResult } from '../model/model-client.ts';
-
-/** One JPEG for each step. */
-export type LabelPhotos = Record<PhotoStep, Buffer>;
+import type { LabelPhotos } from '../photos/contribution-photos.ts';
 
 export interface Extractor {
   /** `signal` aborts when the server shuts down. */

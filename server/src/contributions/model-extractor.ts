@@ -2,7 +2,8 @@ import { leafCategories } from '@pilas/core/categories';
 import { extractionTimeoutMs, labelTranscriptionSchema, photoSteps } from '@pilas/core/contribution';
 import type { ChatCompletionContentPart } from 'openai/resources/chat/completions';
 import type { ModelClient } from '../model/model-client.ts';
-import type { Extractor, LabelPhotos } from './extractor.ts';
+import type { LabelPhotos } from '../photos/contribution-photos.ts';
+import type { Extractor } from './extractor.ts';
 
 /** Leaves time for the queue and for the app's next poll. */
 const defaultTimeoutMs = extractionTimeoutMs - 10_000;
