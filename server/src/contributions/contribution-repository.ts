@@ -22,9 +22,7 @@ export interface Contribution {
 export type SubmittedContribution = Contribution & { submittedDraft: ProductDraft; submittedAt: Date };
 
 export type ExtractionOutcome =
-  | { extraction: Extraction }
-  | { emptyDraftReason: EmptyDraftReason }
-  | { rejectionReason: RejectionReason };
+  { extraction: Extraction } | { emptyDraftReason: EmptyDraftReason } | { rejectionReason: RejectionReason };
 
 /** How long an unsubmitted contribution keeps other installs from its barcode. */
 const reservationMinutes = 30;
@@ -125,7 +123,11 @@ export async function saveExtractionOutcome(
 export async function markSubmitted(
   database: Queryable,
   id: string,
-  { draft, userEdited, hasPendingCorrection }: { draft: ProductDraft; userEdited: boolean; hasPendingCorrection: boolean },
+  {
+    draft,
+    userEdited,
+    hasPendingCorrection,
+  }: { draft: ProductDraft; userEdited: boolean; hasPendingCorrection: boolean },
 ): Promise<boolean> {
   const { rowCount } = await database.query(
     `UPDATE contributions

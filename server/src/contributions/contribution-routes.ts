@@ -33,7 +33,8 @@ export async function registerContributionRoutes(
       config: { rateLimit: uploadRateLimit },
       schema: {
         summary: 'Upload three label photos',
-        description: 'Multipart fields: barcode, and the JPEGs frontPhoto, nutritionPhoto and ingredientsPhoto.',
+        description:
+          'Multipart fields: barcode, and the JPEGs frontPhoto, nutritionPhoto and ingredientsPhoto.',
         consumes: ['multipart/form-data'],
         response: { 202: createContributionResponseSchema, default: errorResponseSchema },
       },

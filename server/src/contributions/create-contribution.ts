@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { maxDailyContributionCount } from '@pilas/core/api';
+import type { FastifyBaseLogger } from 'fastify';
 import type pg from 'pg';
 import type { Queryable } from '../database/pool.ts';
 import { incrementDailyCount } from '../model/daily-counter.ts';
@@ -20,6 +21,7 @@ export interface UploadServices {
   pool: pg.Pool;
   photoStore: PhotoStore;
   queue: ExtractionQueue;
+  log: FastifyBaseLogger;
 }
 
 /** Far longer than a request can last, so that no running upload loses its photos. */
@@ -27,7 +29,7 @@ const orphanDelayHours = 1;
 
 /** Stores the photos, then commits the contribution with its job. A retry resumes the earlier upload. */
 export async function createContribution(
-  { pool, photoStore, queue }: UploadServices,
+  { pool, photoStore, queue, log }: UploadServices,
   installId: string,
   upload: Upload,
 ): Promise<Pick<Contribution, 'id' | 'status'>> {
@@ -41,9 +43,10 @@ export async function createContribution(
   await schedulePhotoDeletion(pool, [id], orphanDelayHours);
   try {
     await writePhotos(photoStore, id, upload.photos);
-  } catch (cause) {
+  } catch (err) {
+    log.error({ err }, 'The photo store failed');
     await discardPhotos();
-    throw new ContributionError('photoStoreUnavailable', 'The photos could not be stored', { cause });
+    throw new ContributionError('photoStoreUnavailable', 'The photos could not be stored');
   }
 
   try {

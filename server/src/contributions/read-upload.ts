@@ -1,12 +1,7 @@
 import { createHash } from 'node:crypto';
 import { barcodeSchema } from '@pilas/core/api';
 import { classifyBarcode } from '@pilas/core/barcode';
-import {
-  maxPhotoBytes,
-  maxPhotoPixels,
-  photoFieldNames,
-  photoSteps,
-} from '@pilas/core/contribution';
+import { maxPhotoBytes, maxPhotoPixels, photoFieldNames, photoSteps } from '@pilas/core/contribution';
 import type { FastifyRequest } from 'fastify';
 import { HttpError } from '../http/http-error.ts';
 import { loadLabelPhotos, type LabelPhotos } from '../photos/contribution-photos.ts';

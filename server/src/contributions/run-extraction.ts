@@ -4,7 +4,11 @@ import type { Queryable } from '../database/pool.ts';
 import { incrementDailyCount } from '../model/daily-counter.ts';
 import { readPhotos } from '../photos/contribution-photos.ts';
 import type { PhotoStore } from '../photos/photo-store.ts';
-import { findContribution, saveExtractionOutcome, type ExtractionOutcome } from './contribution-repository.ts';
+import {
+  findContribution,
+  saveExtractionOutcome,
+  type ExtractionOutcome,
+} from './contribution-repository.ts';
 import type { ExtractionJob } from './extraction-queue.ts';
 import type { Extractor } from './extractor.ts';
 

@@ -5,7 +5,11 @@ import type { HttpServer } from '../http/create-http-server.ts';
 import { HttpError } from '../http/http-error.ts';
 import { insertReport } from './report-repository.ts';
 
-export function registerReportRoute(server: HttpServer, database: Queryable, rateLimit: RateLimitOptions): void {
+export function registerReportRoute(
+  server: HttpServer,
+  database: Queryable,
+  rateLimit: RateLimitOptions,
+): void {
   server.post(
     '/reports',
     {
