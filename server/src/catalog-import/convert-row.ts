@@ -73,7 +73,8 @@ function buildRecord(row: ExportRow, barcode: string): ProductRecord {
   const declaredTags = readDeclaredTags(row);
   const categoryTags = readTags(row, 'categories_tags');
   const quantity = readNetContent(row);
-  const serving = parseQuantity(readQuantityText(row, 'serving_size') ?? '');
+  const servingText = readQuantityText(row, 'serving_size') ?? '';
+  const serving = parseQuantity(servingText);
   const packageUnit =
     parseQuantity(quantity ?? '')?.unit ?? (row.product_quantity_unit === 'ml' ? 'ml' : null);
   const unit = packageUnit ?? serving?.unit ?? null;
@@ -82,7 +83,7 @@ function buildRecord(row: ExportRow, barcode: string): ProductRecord {
   const getAnalysis = () =>
     ingredientsText === null ? null : (analysis ??= analyzeIngredients(ingredientsText));
 
-  const table = readNutritionTable(row, serving);
+  const table = readNutritionTable(row, servingText);
   const hasSweeteners =
     declaredTags.hasSweeteners || declaredTags.additiveCodes.some((code) => findAdditive(code)?.isSweetener);
   const nutrients = convertNutrients(table, hasSweeteners);

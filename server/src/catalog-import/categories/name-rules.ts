@@ -5,14 +5,15 @@ export type PhrasesByCategory = Partial<Record<LeafCategoryId, PhraseList>>;
 
 /** Phrases that identify the category when a name begins with them. The longest match wins. */
 export const leadingPhrases: PhrasesByCategory = {
-  plainMilk: 'leche, whole milk, skim milk',
+  plainMilk: `leche, leche entera, leche descremada, leche semidescremada, leche deslactosada, whole milk,
+    skim milk`,
   flavoredMilk: `leche saborizada, leche achocolatada, leche con sabor, leche sabor, leche chocolate,
     avena deslactosada, avena uht, avena uat, bebida de avena con leche, bebida achocolatada, malteada`,
   milkPowder: 'klim',
   plantMilk: `bebida de almendra, bebida almendra, bebida de soya, bebida de soja, bebida de arroz, bebida vegetal,
     bebida a base de almendra, bebida a base de soya, leche de almendra, leche de soya, leche de soja,
     leche de avena, leche de arroz, leche vegetal, not milk`,
-  flavoredYogurt: `yogur, yogurt, yoghurt, yoghur, yogourt, yagur, griego, yogo, yox, bon yurt, bonyurt,
+  flavoredYogurt: `yogur, yogurt, yogurt griego, yoghurt, yoghur, yogourt, yagur, griego, yogo, yox, bon yurt, bonyurt,
     bebida tipo yogurt, alpinito`,
   kumis: 'kumis, kefir',
   freshCheese: 'cuajada, quesito, requeson, ricotta',
@@ -74,7 +75,7 @@ export const leadingPhrases: PhrasesByCategory = {
     mantequilla de almendra, crema de maranon, mantequilla de maranon, tahini, tahine`,
   chocolateSpreads: 'nutella, crema de avellana, crema de chocolate, crema de cacao',
   syrups: 'sirope, syrup, jarabe de agave, jarabe de maple, miel de maple, miel de agave, miel maple',
-  honey: 'miel',
+  honey: 'miel, miel de abeja',
   sugar: 'azucar',
   panela: 'panela',
   sweeteners: 'endulzante, edulcorante, stevia, estevia',

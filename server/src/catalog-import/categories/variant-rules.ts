@@ -55,6 +55,7 @@ export const categoryVariants: Partial<Record<LeafCategoryId, PhrasesByCategory>
   flavoredYogurt: { kumis: 'kumis, kefir', plainYogurt: 'natural, plain, sin dulce' },
   water: { flavoredWater: 'sabor, saborizada, limon, limonada, manzana, maracuya, frutos, fresa, jamaica' },
   sodas: { maltDrinks: 'malta' },
+  energyDrinks: { sportsDrinks: 'gatorade, powerade, hidratante' },
   juices: { drinkMixes: powder, sodas: 'con gas, cola', icedTea: 'te' },
   icedTea: { drinkMixes: powder },
   sportsDrinks: { drinkMixes: powder },

@@ -1,5 +1,5 @@
 import { convertServingToPer100 } from '@pilas/core/contribution';
-import type { Quantity } from '@pilas/core/quantity';
+import { parseQuantity, type Quantity } from '@pilas/core/quantity';
 import { isObject, readNumber, type ExportRow, type NutritionTable } from './export-row.ts';
 
 const energyIds = ['energy-kcal', 'energy-kj', 'energy'];
@@ -8,13 +8,15 @@ const energyIds = ['energy-kcal', 'energy-kj', 'energy'];
 const minServingSize = 5;
 
 /** Reads either nutrition schema of the dump, or the nutrient columns of the tab-separated export. */
-export function readNutritionTable(row: ExportRow, serving: Quantity | null): NutritionTable {
+export function readNutritionTable(row: ExportRow, servingText: string): NutritionTable {
   const aggregatedSet = isObject(row.nutrition) ? row.nutrition.aggregated_set : null;
   if (isObject(aggregatedSet)) return readAggregatedSet(aggregatedSet);
 
-  const asSoldTable = readNutriments(row, 'asSold', serving);
+  const asSoldTable = readNutriments(row, 'asSold', parseQuantity(servingText));
   if (hasEnergy(asSoldTable)) return asSoldTable;
-  const preparedTable = readNutriments(row, 'prepared', serving);
+  // In "13 g (250 ml)", the mass is that of the powder and the volume that of the prepared drink.
+  const preparedServing = parseQuantity(/[\d.,]+ ?ml\b/i.exec(servingText)?.[0] ?? '');
+  const preparedTable = readNutriments(row, 'prepared', preparedServing);
   return hasEnergy(preparedTable) ? preparedTable : asSoldTable;
 }
 
@@ -49,12 +51,10 @@ function readNutriments(
   const nutriments = isObject(row.nutriments) ? row.nutriments : row;
   const isPrepared = preparation === 'prepared';
   const per = isPrepared ? row.nutrition_data_prepared_per : row.nutrition_data_per;
-  // A serving in g beside prepared values is the mass of the powder, not that of the prepared food.
-  const isServingUsable =
-    serving && serving.amount >= minServingSize && (!isPrepared || serving.unit === 'ml');
+  const isServingUsable = serving && serving.amount >= minServingSize;
   return {
     preparation,
-    isPerVolume: per === '100ml' || (isPrepared && serving?.unit === 'ml'),
+    isPerVolume: per === '100ml' || (isPrepared && serving !== null),
     marksEstimates: false,
     getAmount(id) {
       const field = isPrepared ? `${id}_prepared` : id;
