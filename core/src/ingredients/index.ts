@@ -1,5 +1,5 @@
 export * from './analyze-ingredients.ts';
 export * from './find-ingredient-mentions.ts';
-export * from './get-additive-animal-origin.ts';
+export { getAdditiveAnimalOrigin } from './additive-terms.ts';
 export { maxIngredientsTextLength } from './parse-list.ts';
 export * from './types.ts';

@@ -1,13 +1,10 @@
-import { additives, findAdditive } from '../additives/index.ts';
-import { createWordKey } from './normalize-word.ts';
+import { additives } from '../additives/index.ts';
+import { createAdditiveTerm } from './additive-terms.ts';
+import { createWordKey, foldText } from './normalize-word.ts';
+import { buildSpellingIndex, type SpellingIndex } from './spelling-index.ts';
 import type { Term } from './term.ts';
 import { tokenize } from './tokenize.ts';
-import {
-  additiveSpellings,
-  additiveTraits,
-  equivalentWords,
-  sourceAllergenWords,
-} from './vocabulary/additives.ts';
+import { additiveSpellings, equivalentWords, sourceAllergenWords } from './vocabulary/additive-spellings.ts';
 import { optionalWords } from './vocabulary/grammar.ts';
 import { vocabulary } from './vocabulary/index.ts';
 import { splitEntries } from './vocabulary/notation.ts';
@@ -22,8 +19,7 @@ export interface Lexicon {
   root: PhraseNode;
   /** Maps the key of every known word to the key of its canonical form. */
   canonicalKeys: Map<string, string>;
-  /** Known keys by their first and by their last letters. One edit leaves one of the two intact. */
-  keysByAffix: Map<string, string[]>;
+  spellingIndex: SpellingIndex;
   /** The keys that a phrase may contain without their being in the trie. */
   optionalKeys: Set<string>;
 }
@@ -35,77 +31,69 @@ export function getLexicon(): Lexicon {
   return (cachedLexicon ??= buildLexicon());
 }
 
-export function listAffixes(key: string): string[] {
-  const affixLength = 2;
-  return [`${key.slice(0, affixLength)}-`, `-${key.slice(-affixLength)}`];
-}
-
-export function createAdditiveTerm(additiveCode: string): Term {
-  const additive = findAdditive(additiveCode);
-  const adds = [
-    ...(additive?.isSweetener ? (['sweetener'] as const) : []),
-    ...(/s[oó]di/i.test(additive?.name.es ?? '') ? (['salt'] as const) : []),
-  ];
-  return { kind: 'additive', additiveCode, adds, ...additiveTraits[additiveCode] };
-}
-
 function buildLexicon(): Lexicon {
-  const lexicon: Lexicon = {
-    root: {},
-    canonicalKeys: new Map(),
-    keysByAffix: new Map(),
-    optionalKeys: new Set(optionalWords.map(createWordKey)),
-  };
-  for (const [canonicalWord = '', ...words] of splitEntries(equivalentWords)) {
-    for (const word of words) lexicon.canonicalKeys.set(createWordKey(word), createWordKey(canonicalWord));
+  const root: PhraseNode = {};
+  const words = createWordRegistry();
+  const optionalKeys = new Set(optionalWords.flatMap(words.listKeys));
+  const sourceAllergenKeys = new Set(sourceAllergenWords.flatMap(words.listKeys));
+
+  for (const { code, name, synonyms } of additives) {
+    const term = createAdditiveTerm(code);
+    for (const phrase of [
+      name.es,
+      name.en,
+      ...synonyms,
+      ...splitEntries(additiveSpellings[code] ?? '').flat(),
+    ]) {
+      const keys = words.listKeys(phrase.replace('No.', '')).filter((key) => !optionalKeys.has(key));
+      // "Lecitina de soya" is matched as two terms, so that the additive does not hide the allergen.
+      if (!keys.some((key) => sourceAllergenKeys.has(key))) addPhrase(root, keys, term);
+    }
   }
-  // A later entry replaces an earlier one, so the vocabulary decides names that need context.
-  addAdditives(lexicon);
+  // A later entry replaces an earlier one, so the vocabulary decides the names that need context.
   for (const { phrases, ...traits } of vocabulary) {
     for (const synonyms of splitEntries(phrases)) {
       const term = { ...traits, entryName: synonyms[0] };
-      for (const synonym of synonyms) addPhrase(lexicon, listKeys(lexicon, synonym), term);
+      for (const synonym of synonyms) addPhrase(root, words.listKeys(synonym), term);
     }
   }
-  indexAffixes(lexicon);
-  return lexicon;
+  const { canonicalKeys, keysByWord } = words;
+  return { root, canonicalKeys, optionalKeys, spellingIndex: buildSpellingIndex(keysByWord) };
 }
 
-function addAdditives(lexicon: Lexicon): void {
-  const allergenNameKeys = new Set(sourceAllergenWords.map(createWordKey));
-  for (const { code, name, synonyms } of additives) {
-    const term = createAdditiveTerm(code);
-    const spellings = splitEntries(additiveSpellings[code] ?? '').flat();
-    for (const phrase of [name.es, name.en, ...synonyms, ...spellings]) {
-      const keys = listKeys(lexicon, phrase).filter((key) => !lexicon.optionalKeys.has(key));
-      // "Lecitina de soya" is matched as two terms, so that the additive does not hide the allergen.
-      if (!keys.some((key) => allergenNameKeys.has(key))) addPhrase(lexicon, keys, term);
-    }
+/** Converts phrases to keys, tokenizing each distinct word once, and records the words that it has seen. */
+function createWordRegistry() {
+  const canonicalKeys = new Map<string, string>();
+  const keysByWord = new Map<string, string>();
+  const keysByFragment = new Map<string, string[]>();
+
+  const registerFragment = (fragment: string) => {
+    const keys = tokenize(fragment).map(({ type, text, key }) => {
+      const canonicalKey = canonicalKeys.get(key) ?? key;
+      canonicalKeys.set(key, canonicalKey);
+      if (type === 'word') keysByWord.set(text, canonicalKey);
+      return canonicalKey;
+    });
+    keysByFragment.set(fragment, keys);
+    return keys;
+  };
+  const listKeys = (phrase: string) =>
+    phrase.split(/\s+/).flatMap((fragment) => keysByFragment.get(fragment) ?? registerFragment(fragment));
+
+  for (const [canonicalWord = '', ...variants] of splitEntries(foldText(equivalentWords))) {
+    for (const variant of variants) canonicalKeys.set(createWordKey(variant), createWordKey(canonicalWord));
+    variants.forEach(listKeys);
   }
+  return { canonicalKeys, keysByWord, listKeys };
 }
 
-function listKeys({ canonicalKeys }: Lexicon, phrase: string): string[] {
-  return tokenize(phrase).map(({ key }) => canonicalKeys.get(key) ?? key);
-}
-
-function addPhrase(lexicon: Lexicon, keys: string[], term: Term): void {
-  let node = lexicon.root;
+function addPhrase(root: PhraseNode, keys: string[], term: Term): void {
+  let node = root;
   for (const key of keys) {
-    lexicon.canonicalKeys.set(key, key);
     node.children ??= new Map();
     const child = node.children.get(key) ?? {};
     node.children.set(key, child);
     node = child;
   }
   node.term = term;
-}
-
-function indexAffixes({ canonicalKeys, keysByAffix }: Lexicon): void {
-  for (const key of canonicalKeys.keys()) {
-    for (const affix of listAffixes(key)) {
-      const keys = keysByAffix.get(affix);
-      if (keys) keys.push(key);
-      else keysByAffix.set(affix, [key]);
-    }
-  }
 }

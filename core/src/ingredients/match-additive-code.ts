@@ -1,5 +1,5 @@
 import { findAdditive } from '../additives/index.ts';
-import { createAdditiveTerm } from './lexicon.ts';
+import { createAdditiveTerm } from './additive-terms.ts';
 import type { PhraseMatch } from './match-longest-phrase.ts';
 import type { Token } from './tokenize.ts';
 
@@ -31,14 +31,21 @@ export function matchBareCode(tokens: Token[], index: number): PhraseMatch | und
 function matchCodeNumber(tokens: Token[], index: number): PhraseMatch | undefined {
   const numberToken = tokens[index];
   if (numberToken?.type !== 'number' || !codeNumberPattern.test(numberToken.text)) return undefined;
-  const baseCode = `E${numberToken.text}`;
+  const nextText = tokens[index + 1]?.text ?? '';
+  const suffix = nextText === '' ? null : codeSuffixPattern.exec(nextText);
+  // In "E472 E330", the second "E" starts the next code.
+  const startsNextCode = nextText === 'e' && tokens[index + 2]?.type === 'number';
+  if (quantityUnits.has(nextText) && !isVariant(numberToken.text, nextText)) return undefined;
 
-  const nextToken = tokens[index + 1];
-  const suffix = codeSuffixPattern.exec(nextToken?.text ?? '-');
-  const variantCode = baseCode + (suffix?.[1] ?? '');
-  // In "E471 e INS 322", the detached "e" is a conjunction: E471e does not exist.
-  if (suffix && findAdditive(variantCode))
-    return { term: createAdditiveTerm(variantCode), endIndex: index + 2 };
-  if (quantityUnits.has(nextToken?.text ?? '')) return undefined;
-  return { term: createAdditiveTerm(baseCode), endIndex: index + 1 };
+  const hasSuffix = suffix !== null && !startsNextCode;
+  const code = `E${numberToken.text}${hasSuffix ? (suffix[1] ?? '') : ''}`;
+  return {
+    term: createAdditiveTerm(findAdditive(code)?.code ?? code),
+    endIndex: index + (hasSuffix ? 2 : 1),
+  };
+}
+
+/** Tells the variant in "E161g" from the unit in "200 g". */
+function isVariant(number: string, letter: string): boolean {
+  return findAdditive(`E${number}${letter}`)?.code === `E${number}${letter}`;
 }

@@ -1,6 +1,8 @@
 import { isWithinEditDistance } from './edit-distance.ts';
 import type { Lexicon, PhraseNode } from './lexicon.ts';
+import { createSpelling } from './normalize-word.ts';
 import type { LexiconToken } from './repair-words.ts';
+import type { KnownWord } from './spelling-index.ts';
 import type { Term } from './term.ts';
 
 export interface PhraseMatch {
@@ -9,57 +11,101 @@ export interface PhraseMatch {
   endIndex: number;
 }
 
-/** A shorter word is one edit away from too many real words to be corrected on its own: "nuevo", "huevo". */
-const minStandaloneTypoLength = 6;
-/** After the first word of a phrase, a word of this length may have two errors: "ácido ctico". */
-const minDoubleTypoLength = 5;
-const minDoubleTypoKeyLength = 7;
+/** A shorter word is one edit away from too many real words to be corrected on its own: "huevo", "nuevo". */
+const minCorrectedLength = 7;
+const minCorrectedAllergenNameLength = 6;
+const minExtendedAllergenNameLength = 4;
+/** After the first word of a phrase, a word of this length may have two errors: "dióxido de silisyo". */
+const minDoubleTypoLength = 6;
 const maxSkippedTokenCount = 2;
 
-/** Returns the longest phrase that starts at `tokens[index]`, or that continues there from `node`. */
+/**
+ * Returns the longest phrase that starts at `tokens[index]`. With `expectsAllergen`, as after
+ * "contiene", even a short word is corrected to the name of an allergen.
+ */
 export function matchLongestPhrase(
   tokens: LexiconToken[],
   index: number,
   lexicon: Lexicon,
-  node = lexicon.root,
+  expectsAllergen: boolean,
+): PhraseMatch | undefined {
+  const token = tokens[index];
+  if (!token?.corrections) return matchContinuation(tokens, index, lexicon, lexicon.root);
+
+  let bestMatch: PhraseMatch | undefined;
+  for (const correction of token.corrections) {
+    const node = lexicon.root.children?.get(correction.key);
+    if (!node) continue;
+    if (node.term && isPlausibleTypo(token, correction, node.term, expectsAllergen)) {
+      bestMatch = selectMatch(bestMatch, { term: node.term, endIndex: index + 1 });
+    }
+    const longerMatch = matchContinuation(tokens, index + 1, lexicon, node);
+    // A guess must never deny an allergen: "libra de leche" is not "libre de leche".
+    if (longerMatch?.term.kind !== 'listNegation') bestMatch = selectMatch(bestMatch, longerMatch);
+  }
+  return bestMatch;
+}
+
+function isPlausibleTypo(token: LexiconToken, { spelling }: KnownWord, term: Term, expectsAllergen: boolean) {
+  if (term.isForeign && term.allergens) return false;
+  if (spelling.length >= minCorrectedLength) return true;
+  if (!term.isAllergenName || spelling.length < minExtendedAllergenNameLength) return false;
+  // OCR reads a closing bracket as a letter: "soyal".
+  const hasExtraCharacter = createSpelling(token.text).length > spelling.length;
+  return expectsAllergen || hasExtraCharacter || spelling.length >= minCorrectedAllergenNameLength;
+}
+
+/** Returns the longest phrase that continues at `tokens[index]` from the words that led to `node`. */
+export function matchContinuation(
+  tokens: LexiconToken[],
+  index: number,
+  lexicon: Lexicon,
+  node: PhraseNode,
   skippedTokenCount = 0,
 ): PhraseMatch | undefined {
   const token = tokens[index];
   if (!token || !node.children) return undefined;
-  const isFirstToken = node === lexicon.root;
 
   let bestMatch: PhraseMatch | undefined;
-  for (const key of listCandidateKeys(token, node, isFirstToken)) {
+  for (const key of listCandidateKeys(token, node.children)) {
     const child = node.children.get(key);
     if (!child) continue;
-    const isUncertain = isFirstToken && token.corrections && token.text.length < minStandaloneTypoLength;
-    if (child.term && !isUncertain)
-      bestMatch = selectMatch(bestMatch, { term: child.term, endIndex: index + 1 });
-    bestMatch = selectMatch(bestMatch, matchLongestPhrase(tokens, index + 1, lexicon, child));
+    if (child.term) bestMatch = selectMatch(bestMatch, { term: child.term, endIndex: index + 1 });
+    bestMatch = selectMatch(bestMatch, matchContinuation(tokens, index + 1, lexicon, child));
   }
-  if (!isFirstToken && skippedTokenCount < maxSkippedTokenCount && lexicon.optionalKeys.has(token.key)) {
+  if (
+    node !== lexicon.root &&
+    skippedTokenCount < maxSkippedTokenCount &&
+    lexicon.optionalKeys.has(token.key)
+  ) {
     bestMatch = selectMatch(
       bestMatch,
-      matchLongestPhrase(tokens, index + 1, lexicon, node, skippedTokenCount + 1),
+      matchContinuation(tokens, index + 1, lexicon, node, skippedTokenCount + 1),
     );
   }
   return bestMatch;
 }
 
-function listCandidateKeys(token: LexiconToken, node: PhraseNode, isFirstToken: boolean): string[] {
-  if (!token.corrections) return [token.key];
-  if (isFirstToken || token.corrections.length > 0 || token.text.length < minDoubleTypoLength) {
-    return token.corrections;
+function listCandidateKeys({ key, corrections }: LexiconToken, children: Map<string, PhraseNode>): string[] {
+  if (!corrections) return [key];
+  if (corrections.length > 0 || key.length < minDoubleTypoLength) {
+    return corrections.map((correction) => correction.key);
   }
-  return [...(node.children?.keys() ?? [])].filter(
-    (key) => key.length >= minDoubleTypoKeyLength && isWithinEditDistance(token.key, key, 2),
+  return [...children.keys()].filter(
+    (childKey) => childKey.length > minDoubleTypoLength && isWithinEditDistance(key, childKey, 2),
   );
 }
 
-/** Prefers the longer match, and between two corrections of equal length the one with an allergen. */
+/** Prefers the longer match, and between two corrections of equal length the one with a finding. */
 function selectMatch(current: PhraseMatch | undefined, candidate: PhraseMatch | undefined) {
   if (!current || !candidate) return current ?? candidate;
   if (candidate.endIndex !== current.endIndex)
     return candidate.endIndex > current.endIndex ? candidate : current;
-  return candidate.term.allergens && !current.term.allergens ? candidate : current;
+  return rankTerm(candidate.term) > rankTerm(current.term) ? candidate : current;
+}
+
+function rankTerm({ isAllergenName, additiveCode, allergens }: Term): number {
+  if (isAllergenName) return 3;
+  if (additiveCode) return 2;
+  return allergens ? 1 : 0;
 }

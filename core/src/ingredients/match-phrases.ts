@@ -1,6 +1,6 @@
 import type { Lexicon, PhraseNode } from './lexicon.ts';
 import { matchBareCode, matchPrefixedCode } from './match-additive-code.ts';
-import { matchLongestPhrase, type PhraseMatch } from './match-longest-phrase.ts';
+import { matchContinuation, matchLongestPhrase, type PhraseMatch } from './match-longest-phrase.ts';
 import type { LexiconToken } from './repair-words.ts';
 import { isSeparator, type Phrase, type Term } from './term.ts';
 
@@ -19,10 +19,11 @@ interface Enumeration {
 export function matchPhrases(tokens: LexiconToken[], lexicon: Lexicon): Phrase[] {
   const phrases: Phrase[] = [];
   let enumeration: Enumeration | undefined;
+  let expectsAllergen = false;
   let index = 0;
   for (let token = tokens[0]; token; token = tokens[index]) {
     const codeMatch = matchPrefixedCode(tokens, index);
-    const fullMatch = codeMatch ?? matchLongestPhrase(tokens, index, lexicon);
+    const fullMatch = codeMatch ?? matchLongestPhrase(tokens, index, lexicon, expectsAllergen);
     const abbreviatedMatch = enumeration && matchAbbreviation(tokens, index, lexicon, enumeration, fullMatch);
     const { term, endIndex } = abbreviatedMatch ?? fullMatch ?? matchSingleToken(token, index);
     const phrase: Phrase = {
@@ -35,6 +36,9 @@ export function matchPhrases(tokens: LexiconToken[], lexicon: Lexicon): Phrase[]
     phrases.push(phrase);
     index = endIndex;
 
+    if (term.kind === 'containsMarker' || term.kind === 'traceMarker') expectsAllergen = true;
+    if (term.kind === 'period' || term.kind === 'close' || term.kind === 'noticeMarker')
+      expectsAllergen = false;
     if (abbreviatedMatch) continue;
     if (term.kind === 'additive' || term.kind === 'additiveClass') {
       enumeration = {
@@ -74,6 +78,6 @@ function matchAbbreviation(
   // After a comma, a food or a mineral is an item of its own: "carbonato de sodio, calcio, hierro".
   const isOwnItem = fullMatch !== undefined && fullMatch.term.kind !== 'descriptor';
   if (isOwnItem && (fullMatch.term.kind !== 'nutrient' || tokens[index - 1]?.key === ',')) return undefined;
-  const match = matchLongestPhrase(tokens, index, lexicon, headNode);
+  const match = matchContinuation(tokens, index, lexicon, headNode);
   return match?.term.kind === 'additive' && match.endIndex >= (fullMatch?.endIndex ?? 0) ? match : undefined;
 }

@@ -20,7 +20,16 @@ function stemWord(word: string): string {
 /** Characters that OCR or Spanish spelling confuses, mapped to one representative. */
 const confusableCharacters: Record<string, string> = { l: 'i', '1': 'i', '0': 'o', v: 'b' };
 
-/** Returns the key under which the spellings of `foldedWord` compare equal. */
+function mergeConfusableCharacters(word: string): string {
+  return word.replace(/[l10v]/g, (character) => confusableCharacters[character] ?? character);
+}
+
+/** Returns the key under which the singular, the plural and the spellings of `foldedWord` compare equal. */
 export function createWordKey(foldedWord: string): string {
-  return stemWord(foldedWord).replace(/[l10v]/g, (character) => confusableCharacters[character] ?? character);
+  return mergeConfusableCharacters(stemWord(foldedWord));
+}
+
+/** Returns the form in which edits are counted. It keeps more letters than the key, so it is stricter. */
+export function createSpelling(foldedWord: string): string {
+  return mergeConfusableCharacters(foldedWord.endsWith('s') ? foldedWord.slice(0, -1) : foldedWord);
 }

@@ -1,11 +1,11 @@
-import { isWithinEditDistance } from './edit-distance.ts';
-import { listAffixes, type Lexicon } from './lexicon.ts';
+import type { Lexicon } from './lexicon.ts';
 import { createWordKey } from './normalize-word.ts';
+import { listCorrections, type KnownWord } from './spelling-index.ts';
 import { createWordToken, type Token } from './tokenize.ts';
 
 export interface LexiconToken extends Token {
-  /** Defined for a word that the lexicon lacks: the known keys that are one edit away. */
-  corrections?: string[];
+  /** Defined for a word that the lexicon lacks: the known words that are one edit away. */
+  corrections?: KnownWord[];
 }
 
 const minCorrectedWordLength = 4;
@@ -35,19 +35,10 @@ function repairWord(token: Token, lexicon: Lexicon): LexiconToken[] {
   if (token.text.length < minCorrectedWordLength || token.text.length > maxRepairedWordLength) {
     return [{ ...token, corrections: [] }];
   }
-  const corrections = listCorrections(token.key, lexicon);
-  const parts = corrections.length === 0 ? splitWord(token, lexicon) : undefined;
+  const corrections = listCorrections(token, lexicon.spellingIndex);
+  // A lost space before or after "y" is more likely than a typo: "trigoy".
+  const parts = corrections.length === 0 || /^y|y$/.test(token.text) ? splitWord(token, lexicon) : undefined;
   return parts?.flatMap((part) => repairWord(part, lexicon)) ?? [{ ...token, corrections }];
-}
-
-function listCorrections(key: string, { keysByAffix, canonicalKeys }: Lexicon): string[] {
-  const corrections = new Set<string>();
-  for (const affix of listAffixes(key)) {
-    for (const knownKey of keysByAffix.get(affix) ?? []) {
-      if (isWithinEditDistance(key, knownKey, 1)) corrections.add(canonicalKeys.get(knownKey) ?? knownKey);
-    }
-  }
-  return [...corrections];
 }
 
 function joinWords(

@@ -40,7 +40,7 @@ export function resolveContext(items: Item[]): void {
       previous: summaries.get(items[index - 1]),
       next: summaries.get(items[index + 1]),
     };
-    for (const phrase of item.phrases) phrase.term = resolveTerm(phrase.term, context);
+    for (const phrase of item.phrases) phrase.term = resolveTerm(phrase, context);
   });
 }
 
@@ -67,7 +67,7 @@ function summarizeItem({ phrases }: Item): ItemSummary {
   };
 }
 
-function resolveTerm(term: Term, context: ItemContext): Term {
+function resolveTerm({ term, statement }: Phrase, context: ItemContext): Term {
   const { own, parent, child, annotation } = context;
   if (term.needsColorClass) {
     const isColor = [own, parent, annotation].some((summary) => summary?.namesColorClass);
@@ -79,7 +79,9 @@ function resolveTerm(term: Term, context: ItemContext): Term {
 
   const namesOtherSource = term.isGeneric && (own.namesFood || child?.namesFood);
   const deniedAllergens = [...own.deniedAllergens, ...(annotation?.deniedAllergens ?? [])];
-  if (namesOtherSource) return { ...term, allergens: undefined, animal: undefined };
+  // A notice names dishes as serving suggestions: "ideal para pastas y pan".
+  const isSuggestion = statement === 'notice' && term.kind === 'processed';
+  if (namesOtherSource || isSuggestion) return { ...term, allergens: undefined, animal: undefined };
   if (!term.hasAllergenFreeVariant && !term.isGeneric) return term;
   return { ...term, allergens: term.allergens?.filter((allergen) => !deniedAllergens.includes(allergen)) };
 }

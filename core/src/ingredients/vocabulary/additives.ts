@@ -1,12 +1,5 @@
 import type { Term, VocabularyGroup } from '../term.ts';
 
-/** The first word of each entry stands for the others: "benzoato sódico" is "benzoato de sodio". */
-export const equivalentWords = `sodio/sódico/sódica, potasio/potásico/potásica, calcio/cálcico/cálcica,
-  amonio/amónico, magnesio/magnésico, xantana/xantan/xanthan/xantano/xantán/xántica/xanthana/xantham`;
-
-/** The allergenic sources that the name of an additive can state. */
-export const sourceAllergenWords = ['soya', 'soja', 'soy', 'soybean', 'huevo', 'egg', 'trigo', 'wheat'];
-
 const sulfite = { allergens: ['sulfites'] } as const;
 
 /** What an additive implies, whether the label gives its name or its code. */
@@ -30,9 +23,6 @@ export const additiveTraits: Record<string, Partial<Term>> = {
   E966: { animal: 'product' },
   E1105: { animal: 'product', allergens: ['egg'] },
 };
-
-/** Abbreviated and regional spellings that the additive table does not list as names. */
-export const additiveSpellings: Record<string, string> = {};
 
 function describeColorSource(kind: Term['kind'], additiveCode: string, phrases: string): VocabularyGroup {
   return { kind, additiveCode, phrases, needsColorClass: true };
@@ -64,6 +54,13 @@ export const additiveTerms: VocabularyGroup[] = [
     isAllergenName: true,
     coversAllergen: true,
     phrases: 'sulfito/sulfite/sulphite/sulfitante/sulfitado/sulfitada/sulfiting/bisulfito/bisulfite',
+  },
+
+  {
+    // Each resembles the name of an additive, and is not one.
+    kind: 'descriptor',
+    phrases: `ácidos grasos, grasos de glicerol, ácido graso omega, ácido linoleico, ácido oleico, fatty acids,
+      glycerides, glicéridos, arábiga, ésteres`,
   },
 
   // Each is a food or a vitamin unless the label presents it as a color.

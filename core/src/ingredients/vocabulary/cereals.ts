@@ -28,7 +28,7 @@ export const cereals: VocabularyGroup[] = [
     ...gluten,
     kind: 'form',
     isGeneric: true,
-    phrases: 'harina/flour, sémola/semolina/semolín, salvado/bran/afrecho, germen/germ',
+    phrases: 'harina/flour, sémola/semolina/semolín/semolato, salvado/bran/afrecho/salvadillo, germen/germ',
   },
   {
     ...gluten,

@@ -17,7 +17,11 @@ export const descriptors: VocabularyGroup[] = [
       prensado, instantáneo, instantánea, soluble, integral, orgánico, orgánica, virgen, extra, puro, pura, anhidro, anhidra,
       reducido, desmineralizado, deshuesada, separada, mecánicamente, parcialmente, totalmente, seleccionado, descafeinado,
       germinado, crocante, crujiente, uht, polvo, trozo, trocito, pedazo, rodaja, lámina, cubo, chip, sólido, mezcla,
-      premezcla, preparado, preparación, base, compuesto, solución, emulsión, frío, vacío`,
+      premezcla, preparado, preparación, base, compuesto, solución, emulsión, frío, vacío, chispa, escama, granillo, fracción,
+      cubierto, cubierta, recubierto, decorado, procesado, estandarizada, estandarizado, ultrafiltrada, desgerminado,
+      cultivada, desmenuzado, soplado, arrollada, clarificado, esterilizada, hidratado, autolizada, fluida, semientera,
+      parbolizado, descascarillado, rebanada, exprimido, mineralizada, enzimático, monohidratado, reventado, escurrido,
+      troceado, cortado, gasificada, carbonatada, sustituto, cascarilla, corteza, tallo`,
   },
   {
     // Qualities and origins
@@ -26,17 +30,20 @@ export const descriptors: VocabularyGroup[] = [
       rojo, roja, verde, amarillo, amarilla, azul, morado, morada, moreno, morena, rosado, rosada, dorado, oscuro, dulce,
       amargo, amarga, semiamargo, agrio, picante, suave, duro, fino, fina, grueso, alto, alta, bajo, baja, graso, oleico,
       láctico, láctica, cítrico, activo, activa, vivo, específico, criollo, criolla, silvestre, arábica, colombiano, colombia,
-      himalaya, origen, fuente, calidad, variedad, premium, especial, permitido, certificado, certificada, inorgánico,
+      ecológico, ecológica, biológico, mascabado, magro, griego, campesino, tierno, largo, ancho, tropical,
+      aromática, frutal, balsámico, etílico, dietaria, dietética, fúngica, bacteriana, proteolítica, electrolítico, neutro,
+      aleta, palomero, manantial, bosque, grado, estándar, cepa, subproducto, himalaya, origen, fuente, calidad, variedad, premium, especial, permitido, certificado, certificada, inorgánico,
       acidez, ph, volumen, carga, brillo, recubrimiento, tratamiento, retención, sustancia, componente, sodio, vaca, cabra,
       búfala, oveja, abeja, piel, hueso, mononitrato, clorhidrato, palmitato, acetato, aminoquelado, etil, alfa, dl, gmo,
-      thermophilus, bulgaricus, acidophilus, lactis, casei, cremoris, delbrueckii, rhamnosus, subsp, ssp, spp`,
+      thermophilus, bulgaricus, acidophilus, lactis, casei, cremoris, delbrueckii, rhamnosus, salivarius, gasseri, bifidus, coagulans,
+      cerevisiae, camellia, sinensis, rebaudiana, officinalis, hidrocloruro, hcl, subsp, ssp, spp`,
   },
   {
     // Function words and units
     kind: 'descriptor',
-    phrases: `ingrediente, producto, alimento, derivado, derivada, alérgeno, este, esta, estos, un, una, en, por, para, como,
+    phrases: `ingrediente, producto, declaración, advertencia, aviso, información, precaución, alimento, derivado, derivada, alérgeno, este, esta, estos, un, una, en, por, para, como,
       su, sus, se, es, que, más, menos, otro, otra, incluye, incluida, incluido, incluyendo, proveniente, obtenido,
-      elaborado, hecho, partir, naturalmente, presente, máximo, mínimo, aprox, total, g, gr, kg, mg, mcg, ug, ml, l, ppm, ui,
+      elaborado, hecho, partir, naturalmente, presente, máximo, mínimo, máx, mín, equivalente, propia, propio, procedente, cantidad, cada, ufc, aprox, total, g, gr, kg, mg, mcg, ug, ml, l, ppm, ui,
       b, c, d, k, i, ii, iii, iv, fd, fcf, ins, fenilalanina`,
   },
   {
@@ -46,12 +53,14 @@ export const descriptors: VocabularyGroup[] = [
       concentrated, isolate, hydrolyzed, rolled, sliced, diced, crushed, reduced, partially, expeller, pressed, virgin,
       vegetable, sea, white, black, red, green, yellow, blue, brown, dark, sweet, high, solids, blend, mix, mass, pieces,
       food, less, than, more, one, following, from, for, as, to, in, by, an, this, made, processed, product, preserve,
-      freshness, source, mononitrate, hydrochloride, palmitate, sodium, live, active, invert, alkali, kernel`,
+      freshness, source, mononitrate, hydrochloride, palmitate, sodium, live, active, invert, iodized, defatted, degerminated, autolyzed, textured, baked, puffed, granulated, acidity, cider, alkali, kernel`,
   },
   {
-    // Real words that are one edit away from an allergen, and must not be corrected to it.
+    // Real words that are one edit away from a term with a finding, and must not be corrected to it.
     kind: 'descriptor',
-    phrases: `pesado, pecado, nuevo, nueva, nueve, arena, lecho, cuero, sueño, trago, centena, salón, cámara, castaño, cebado,
-      better, batter, bitter`,
+    phrases: `pesado, pecado, nuevo, nueva, nueve, arena, lecho, cuero, sueño, suelo, trago, amigo, centena, salón, cámara,
+      castaño, cebado, celada, salvador, salvaje, caballo, cabaña, consumo, conserva, aporte, alcalina, alcalino, alanina,
+      lisina, cistina, betaína, cromato, mano, manta, mini, maná, sola, sopa, soda, joya, búlgaro, 
+      helada, pescador, better, batter, bitter, cheap, wheel, heat, what, mild, mill, silk, dish, daily, diary`,
   },
 ];

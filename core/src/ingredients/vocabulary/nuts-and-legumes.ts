@@ -24,7 +24,7 @@ function describePlantDairy(
 }
 
 export const nutsAndLegumes: VocabularyGroup[] = [
-  { ...peanut, ...allergenName, phrases: 'maní/cacahuate/cacahuete/peanut/groundnut/arachis' },
+  { ...peanut, ...allergenName, phrases: 'maní/cacahuate/cacahuete/manía/peanut/groundnut/arachis' },
   {
     ...treeNuts,
     ...allergenName,
@@ -35,7 +35,7 @@ export const nutsAndLegumes: VocabularyGroup[] = [
     ...treeNuts,
     kind: 'food',
     isAllergenName: true,
-    phrases: `nuez/nues/walnut/nuez de nogal/nogal/nuez de castilla, almendra/almond/almendrado/almendrada,
+    phrases: `nuez/nueces/nues/walnut/nuez de nogal/nogal/nuez de castilla, almendra/almond/almendrado/almendrada,
       avellana/hazelnut/filbert, marañón/anacardo/cashew/merey/cajú/nuez de la india/nuez de marañón/castaña de cajú,
       pistacho/pistache/pistachio, macadamia/nuez de macadamia, pecana/pecan/pacana/pecano/nuez pecana,
       nuez del brasil/nuez de brasil/brazil nut/coquito de brasil, piñón/pine nut, castaña/chestnut`,
@@ -45,9 +45,13 @@ export const nutsAndLegumes: VocabularyGroup[] = [
     kind: 'processed',
     phrases: 'mazapán/marzipan, praliné, gianduja/gianduia, nutella, turrón/nougat, pesto, frangipane',
   },
-  { ...soy, ...allergenName, phrases: 'soya/soja/soy/soybean/soyabean/frijol de soya/frijol soya/soy bean' },
+  {
+    ...soy,
+    ...allergenName,
+    phrases: 'soya/soja/sova/soy/soybean/soyabean/frijol de soya/frijol soya/soy bean',
+  },
   { ...soy, kind: 'food', phrases: 'edamame, okara' },
-  { ...soy, kind: 'processed', phrases: 'tofu, tempeh, natto, carne de soya, queso de soya, carve' },
+  { ...soy, kind: 'processed', phrases: 'tofu, tempeh, natto, carne de soya, queso de soya' },
   { ...soy, kind: 'processed', adds: ['salt'], phrases: 'miso, tamari, shoyu, teriyaki, sillao' },
   { ...sesame, ...allergenName, phrases: 'ajonjolí/sésamo/sesame/sesamum' },
   { ...sesame, kind: 'processed', phrases: 'tahini/tahina/tahine, gomasio, halva, hummus/humus, zaatar' },

@@ -33,7 +33,7 @@ export const plantFoods: VocabularyGroup[] = [
     kind: 'food',
     phrases: `fríjol/bean/alubia/judía/poroto/caraota, lenteja/lentil, garbanzo/chickpea, arveja/guisante/chícharo/pea, haba,
       habichuela/ejote, guandú/guandul, blanquillo, lupino/altramuz/lupin, algarrobo/algarroba/carob, chía, linaza/lino/
-      flax/flaxseed/linseed, girasol/sunflower, canola/colza/rapeseed, palma/palm, palmiste, cártamo/safflower,
+      flax/flaxseed/linseed, girasol/maravilla/sunflower, pepita, canola/colza/rapeseed, palma/palm, palmiste, cártamo/safflower,
       algodón/cottonseed, cáñamo/hemp, amapola/poppy, sacha inchi, psyllium, karité/shea, alpiste, cacao/cocoa, café/coffee`,
   },
   {
@@ -58,12 +58,12 @@ export const plantFoods: VocabularyGroup[] = [
     phrases: `especia/spice, hierba/herb, condimento/sazonador/seasoning/adobo/aliño, curry, vinagre/vinegar,
       levadura/yeast, polvo de hornear/polvo para hornear/baking powder, enzima/enzyme, amilasa/amylase, proteasa, lactasa/
       lactase, lipasa, xilanasa, quimosina, transglutaminasa, cultivo/culture, fermento, probiótico/probiotic, prebiótico,
-      bacteria, lactobacillus, streptococcus, lactococcus, bifidobacterium, bacillus, extracto/extract, oleorresina/
+      bacteria/bifidobacteria, saccharomyces, lactobacillus, streptococcus, lactococcus, bifidobacterium, bacillus, extracto/extract, oleorresina/
       oleoresin, infusión, proteína/protein, fibra/fiber/fibre, inulina/inulin,
       oligofructosa/fructooligosacáridos/fos, alulosa/allulose, cafeína/caffeine, taurina/taurine, carnitina, creatina,
       aminoácido, vainillina/vanillin/vanilina/etilvainillina/etilvanillina, mentol, quinina, humo/smoke, alcohol/etanol,
       vino/wine, licor/liquor, ron/rum, brandy, whisky, aguardiente, vodka, tequila, mosto, sidra, salsa/sauce, kétchup,
       caldo/broth/stock, aderezo, relleno/filling, bebida, paste, goma base/gum base/base de goma, hielo, cal, omega, dha,
-      gas carbónico, agua carbonatada/agua gasificada/carbonated water`,
+       agua carbonatada/agua gasificada/carbonated water`,
   },
 ];
