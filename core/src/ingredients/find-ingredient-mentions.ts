@@ -1,15 +1,14 @@
-import { parseList, type ParsedList } from './parse-list.ts';
-import type { LexiconToken } from './repair-words.ts';
+import { findAdditive } from '../additives/index.ts';
+import { findWordMentions } from './find-word-mentions.ts';
+import { foldText } from './normalize-word.ts';
+import { parseList } from './parse-list.ts';
 import { isIngredient, isSeparator, type Phrase, type Term } from './term.ts';
-import { isWithinEditDistance } from './edit-distance.ts';
 import type { TextSpan } from './types.ts';
 
 export interface IngredientMention extends TextSpan {
   /** True inside a precautionary statement. */
   isTrace: boolean;
 }
-
-const minTypoWordLength = 7;
 
 /**
  * Finds a user's own `term` in `text`: its words in any letter case, accent or number, its synonyms,
@@ -18,15 +17,16 @@ const minTypoWordLength = 7;
 export function findIngredientMentions(text: string, term: string): IngredientMention[] {
   const query = parseList(term);
   const list = parseList(text);
-  const queryPhrases = query.phrases.filter((phrase) => !isSeparator(phrase));
-  const queryTerm = findQueryTerm(queryPhrases);
+  const queryTerm = findQueryTerm(query.phrases.filter((phrase) => !isSeparator(phrase)));
 
-  const synonymMentions = list.phrases
-    .filter((phrase) => phrase.statement !== 'negation' && queryTerm && isSameIngredient(queryTerm, phrase))
-    .map((phrase) => createMention(phrase, phrase));
-  const mentions = [...synonymMentions, ...findLiteralMentions(list, query.tokens, queryTerm)];
-  mentions.sort((left, right) => left.start - right.start || right.end - left.end);
-  return mentions.filter(({ start }, index) => start >= (mentions[index - 1]?.end ?? 0));
+  const synonymMentions = list.phrases.filter((phrase) => queryTerm && isSameIngredient(queryTerm, phrase));
+  const wordMentions = findWordMentions(list, query).filter((phrase) => !isOtherFood(queryTerm, phrase));
+  const mentions = [...synonymMentions, ...wordMentions]
+    .filter(({ statement }) => statement !== 'negation')
+    .sort((left, right) => left.start - right.start || right.end - left.end);
+  return mentions
+    .filter(({ start }, index) => start >= (mentions[index - 1]?.end ?? 0))
+    .map(({ start, end, statement }) => ({ start, end, isTrace: statement === 'traces' }));
 }
 
 /** Returns the one ingredient that the query names. "Colorante tartrazina" names the additive. */
@@ -40,6 +40,9 @@ function findQueryTerm(phrases: Phrase[]): Term | undefined {
 function isSameIngredient(queryTerm: Term, { term, statement }: Phrase): boolean {
   if (queryTerm.additiveCode && term.additiveCode)
     return isSameAdditive(queryTerm.additiveCode, term.additiveCode);
+  if (queryTerm.kind === 'additiveClass' && term.additiveCode) {
+    return foldText(findAdditive(term.additiveCode)?.functionName.es ?? '') === queryTerm.entryName;
+  }
   if (queryTerm.entryName !== undefined && queryTerm.entryName === term.entryName) return true;
   const allergen = queryTerm.coversAllergen && statement !== 'flavor' ? queryTerm.allergens?.[0] : undefined;
   return allergen !== undefined && (term.allergens?.includes(allergen) ?? false);
@@ -53,33 +56,8 @@ function isSameAdditive(leftCode: string, rightCode: string): boolean {
   );
 }
 
-function findLiteralMentions(
-  { tokens, phrases }: ParsedList,
-  queryTokens: LexiconToken[],
-  queryTerm: Term | undefined,
-): IngredientMention[] {
-  const queryWords = queryTokens.filter(({ type }) => type !== 'punctuation');
-  const phraseOfToken = phrases.flatMap((phrase) => Array<Phrase>(phrase.tokenCount).fill(phrase));
-  return tokens.flatMap(({ start }, index) => {
-    const phrase = phraseOfToken[index];
-    const lastToken = tokens[index + queryWords.length - 1];
-    if (!phrase || !lastToken || queryWords.length === 0 || phrase.statement === 'negation') return [];
-    if (!queryWords.every((word, offset) => isSameWord(word, tokens[index + offset]))) return [];
-    // "Nuez moscada" is not a mention of "nuez", nor "leche de coco" of "leche".
-    const allergen = queryTerm?.allergens?.[0];
-    if (allergen && phrase.tokenCount > 1 && !phrase.term.allergens?.includes(allergen)) return [];
-    return [createMention({ start, end: lastToken.end }, phrase)];
-  });
-}
-
-/** Two known words are never typos of each other: "nitrito" and "nitrato". */
-function isSameWord(queryWord: LexiconToken, token: LexiconToken | undefined): boolean {
-  if (!token) return false;
-  const mayHaveTypo =
-    (queryWord.corrections ?? token.corrections) && queryWord.text.length >= minTypoWordLength;
-  return isWithinEditDistance(queryWord.key, token.key, mayHaveTypo ? 1 : 0);
-}
-
-function createMention({ start, end }: TextSpan, { statement }: Phrase): IngredientMention {
-  return { start, end, isTrace: statement === 'traces' };
+/** "Nuez moscada" is not a mention of "nuez", nor "leche de coco" of "leche". */
+function isOtherFood(queryTerm: Term | undefined, { term, tokenCount }: Phrase): boolean {
+  const allergen = queryTerm?.isAllergenName ? queryTerm.allergens?.[0] : undefined;
+  return allergen !== undefined && tokenCount > 1 && !term.allergens?.includes(allergen);
 }

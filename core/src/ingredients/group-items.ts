@@ -1,4 +1,4 @@
-import { isSeparator, type Phrase } from './term.ts';
+import { hasKind, isSeparator, type Phrase } from './term.ts';
 
 /** The phrases between two separators. */
 export interface Item {
@@ -6,6 +6,7 @@ export interface Item {
   /** The item that the enclosing brackets or the preceding colon detail. */
   parent: Item | undefined;
   children: Item[];
+  sentenceIndex: number;
 }
 
 export function groupItems(phrases: Phrase[]): Item[] {
@@ -14,11 +15,13 @@ export function groupItems(phrases: Phrase[]): Item[] {
   let parent: Item | undefined;
   let openItem: Item | undefined;
   let previousSibling: Item | undefined;
+  let colonParent: Item | undefined;
+  let sentenceIndex = 0;
 
   for (const phrase of phrases) {
     if (!isSeparator(phrase)) {
       if (!openItem) {
-        openItem = previousSibling = { phrases: [], parent, children: [] };
+        openItem = previousSibling = { phrases: [], parent, children: [], sentenceIndex };
         parent?.children.push(openItem);
         items.push(openItem);
       }
@@ -27,6 +30,15 @@ export function groupItems(phrases: Phrase[]): Item[] {
     }
     openItem = undefined;
     const { kind } = phrase.term;
+    if (
+      kind === 'comma' &&
+      parent &&
+      parent === colonParent &&
+      previousSibling?.phrases.some(endsColonScope)
+    ) {
+      parent = parent.parent;
+    }
+    if (kind === 'colon') colonParent = previousSibling;
     if (kind === 'open') outerParents.push(parent);
     if (kind === 'open' || kind === 'colon') {
       parent = previousSibling ?? parent;
@@ -35,8 +47,14 @@ export function groupItems(phrases: Phrase[]): Item[] {
       parent = outerParents.pop();
     } else if (kind === 'period') {
       parent = previousSibling = undefined;
+      sentenceIndex++;
       outerParents = [];
     }
   }
   return items;
+}
+
+/** A colon has no closing mark. After "colorantes:" its scope ends at the first ordinary ingredient. */
+function endsColonScope(phrase: Phrase): boolean {
+  return hasKind(phrase, ['food', 'form', 'processed']) && !phrase.term.additiveCode;
 }

@@ -5,16 +5,24 @@ const maxBracketedFlavorCount = 3;
 /** Marks the foods that only name a flavor: "sabor a queso", "sabor artificial (pollo)", "butter flavored". */
 export function markFlavors(phrases: Phrase[]): void {
   phrases.forEach(({ term }, index) => {
-    if (term.kind === 'flavorSuffix') markUnlessAllergenName(phrases[index - 1]);
+    if (term.kind === 'flavorSuffix') markUnlessAllergenSource(phrases[index - 1]);
     if (term.kind !== 'flavor') return;
 
     const nameIndex = skipKinds(phrases, index + 1, ['flavorQualifier', 'link']);
     const name = phrases[nameIndex];
-    if (name?.term.kind === 'open') listBracketedNames(phrases, nameIndex).forEach(markUnlessAllergenName);
-    else if (hasKind(phrases[nameIndex - 1], ['link'])) markFlavorName(name);
-    // Without "a" or "de", a comma may have been lost: "sabor artificial leche entera".
-    else markUnlessAllergenName(name);
+    if (name?.term.kind === 'open') listBracketedNames(phrases, nameIndex).forEach(markUnlessAllergenSource);
+    else if (isImitation(phrases.slice(index + 1, nameIndex))) markFlavorName(name);
+    else markUnlessAllergenSource(name);
   });
+}
+
+/**
+ * "Sabor a maní" imitates peanut. "Sabor natural de maní" is made from it, and "sabor artificial
+ * leche entera" may have lost a comma.
+ */
+function isImitation(connectingPhrases: Phrase[]): boolean {
+  const connector = connectingPhrases.map(({ term }) => term.entryName).join(' ');
+  return hasKind(connectingPhrases.at(-1), ['link']) && connector !== 'natural de';
 }
 
 /** Returns nothing when the brackets hold the flavoring's own ingredients instead of a few names. */
@@ -38,6 +46,8 @@ function markFlavorName(phrase: Phrase | undefined): void {
   if (phrase?.statement === 'ingredients' && isFlavorName(phrase)) phrase.statement = 'flavor';
 }
 
-function markUnlessAllergenName(phrase: Phrase | undefined): void {
-  if (!phrase?.term.isAllergenName) markFlavorName(phrase);
+/** Where the wording is ambiguous, an allergenic food is taken as the flavoring's source: "aroma (leche)". */
+function markUnlessAllergenSource(phrase: Phrase | undefined): void {
+  const isSource = phrase?.term.isAllergenName ?? (phrase?.term.kind === 'food' && phrase.term.allergens);
+  if (!isSource) markFlavorName(phrase);
 }

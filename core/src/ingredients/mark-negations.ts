@@ -9,8 +9,7 @@ export function markNegations(phrases: Phrase[]): void {
   phrases.forEach((phrase, index) => {
     const { kind } = phrase.term;
     if (kind === 'negation' || kind === 'listNegation') {
-      const isClaim = kind === 'listNegation' && !sentenceHasIngredient;
-      const endIndex = findNegationEnd(phrases, index, isClaim);
+      const endIndex = findNegationEnd(phrases, index, !sentenceHasIngredient);
       for (const negatedPhrase of phrases.slice(index + 1, endIndex)) negatedPhrase.statement = 'negation';
     } else if (kind === 'negationSuffix') {
       const previousPhrase = phrases[index - 1];
@@ -23,7 +22,10 @@ export function markNegations(phrases: Phrase[]): void {
   });
 }
 
-/** Returns the index of the first phrase after the scope of the negation at `markerIndex`. */
+/**
+ * Returns the index of the first phrase after the scope of the negation at `markerIndex`. `isClaim`
+ * is true when the negation opens its sentence or its brackets, and so qualifies no ingredient.
+ */
 function findNegationEnd(phrases: Phrase[], markerIndex: number, isClaim: boolean): number {
   const colonCount = isClaim && hasKind(phrases[markerIndex + 1], ['colon']) ? 1 : 0;
   const objectIndex = skipKinds(phrases, markerIndex + 1 + colonCount, ['link', 'traceMarker']);
@@ -31,10 +33,10 @@ function findNegationEnd(phrases: Phrase[], markerIndex: number, isClaim: boolea
 
   let endIndex = objectIndex + 1;
   let itemEndIndex = endIndex;
-  let isAllergenList = isClaim;
+  let isAllergenList = isClaim && hasKind(phrases[markerIndex], ['listNegation']);
   for (;;) {
     const connectorIndex = skipKinds(phrases, itemEndIndex, ['flavorQualifier']);
-    if (!hasKind(phrases[connectorIndex], ['comma', 'and', 'nor'])) return endIndex;
+    if (!hasKind(phrases[connectorIndex], isClaim ? ['comma', 'and', 'nor'] : ['nor'])) return endIndex;
     const connectorEndIndex = skipKinds(phrases, connectorIndex, ['comma', 'and', 'nor']);
     const itemIndex = skipKinds(phrases, connectorEndIndex, ['link']);
     const item = phrases[itemIndex];
@@ -44,7 +46,7 @@ function findNegationEnd(phrases: Phrase[], markerIndex: number, isClaim: boolea
     isAllergenList &&= item.term.isAllergenName === true || item.term.kind === 'additiveClass';
     const connector = phrases[connectorEndIndex - 1]?.term.kind;
     const endsSentence = !phrases[itemEndIndex] || hasKind(phrases[itemEndIndex], ['period', 'close']);
-    // "sin gluten, leche ni huevo" and "Libre de gluten, leche y huevo."
+    // "Sin gluten, leche ni huevo." and "Libre de gluten, leche y huevo."
     if (connector === 'nor' || (isAllergenList && connector === 'and' && endsSentence))
       endIndex = itemEndIndex;
   }

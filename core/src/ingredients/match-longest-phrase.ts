@@ -30,7 +30,13 @@ export function matchLongestPhrase(
   expectsAllergen: boolean,
 ): PhraseMatch | undefined {
   const token = tokens[index];
-  if (!token?.corrections) return matchContinuation(tokens, index, lexicon, lexicon.root);
+  if (!token?.corrections) {
+    const match = matchContinuation(tokens, index, lexicon, lexicon.root);
+    const firstTerm = lexicon.root.children?.get(token?.key ?? '')?.term;
+    const isSplit =
+      expectsAllergen && match && firstTerm?.allergens && endsWithOtherAllergen(match, tokens, lexicon);
+    return isSplit ? { term: firstTerm, endIndex: index + 1 } : match;
+  }
 
   let bestMatch: PhraseMatch | undefined;
   for (const correction of token.corrections) {
@@ -44,6 +50,14 @@ export function matchLongestPhrase(
     if (longerMatch?.term.kind !== 'listNegation') bestMatch = selectMatch(bestMatch, longerMatch);
   }
   return bestMatch;
+}
+
+/** Allergen statements often omit commas, so "contains soy milk" declares two allergens. */
+function endsWithOtherAllergen({ term, endIndex }: PhraseMatch, tokens: LexiconToken[], { root }: Lexicon) {
+  const lastTerm = root.children?.get(tokens[endIndex - 1]?.key ?? '')?.term;
+  return (
+    lastTerm?.coversAllergen && lastTerm.allergens?.some((allergen) => !term.allergens?.includes(allergen))
+  );
 }
 
 function isPlausibleTypo(token: LexiconToken, { spelling }: KnownWord, term: Term, expectsAllergen: boolean) {

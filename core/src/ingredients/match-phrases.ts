@@ -2,7 +2,7 @@ import type { Lexicon, PhraseNode } from './lexicon.ts';
 import { matchBareCode, matchPrefixedCode } from './match-additive-code.ts';
 import { matchContinuation, matchLongestPhrase, type PhraseMatch } from './match-longest-phrase.ts';
 import type { LexiconToken } from './repair-words.ts';
-import { isSeparator, type Phrase, type Term } from './term.ts';
+import { isIngredient, isSeparator, type Phrase, type Term } from './term.ts';
 
 const numberTerm: Term = { kind: 'number' };
 const descriptorTerm: Term = { kind: 'descriptor' };
@@ -31,6 +31,7 @@ export function matchPhrases(tokens: LexiconToken[], lexicon: Lexicon): Phrase[]
       statement: 'ingredients',
       start: token.start,
       end: (tokens[endIndex - 1] ?? token).end,
+      tokenIndex: index,
       tokenCount: endIndex - index,
     };
     phrases.push(phrase);
@@ -41,8 +42,10 @@ export function matchPhrases(tokens: LexiconToken[], lexicon: Lexicon): Phrase[]
       expectsAllergen = false;
     if (abbreviatedMatch) continue;
     if (term.kind === 'additive' || term.kind === 'additiveClass') {
+      // A one-word additive leaves the head in force: "gomas (xantan, guar y tara)".
+      const keepsHead = term.kind === 'additive' && phrase.tokenCount === 1 && enumeration;
       enumeration = {
-        headNode: codeMatch ? undefined : lexicon.root.children?.get(token.key),
+        headNode: keepsHead ? enumeration?.headNode : lexicon.root.children?.get(token.key),
         acceptsBareCodes: codeMatch !== undefined || term.kind === 'additiveClass',
       };
     } else if (!continuesEnumeration(phrase)) {
@@ -76,8 +79,8 @@ function matchAbbreviation(
   if (!headNode || fullMatch?.term.kind === 'additive' || fullMatch?.term.allergens) return undefined;
 
   // After a comma, a food or a mineral is an item of its own: "carbonato de sodio, calcio, hierro".
-  const isOwnItem = fullMatch !== undefined && fullMatch.term.kind !== 'descriptor';
+  const isOwnItem = fullMatch !== undefined && isIngredient(fullMatch);
   if (isOwnItem && (fullMatch.term.kind !== 'nutrient' || tokens[index - 1]?.key === ',')) return undefined;
   const match = matchContinuation(tokens, index, lexicon, headNode);
-  return match?.term.kind === 'additive' && match.endIndex >= (fullMatch?.endIndex ?? 0) ? match : undefined;
+  return match?.term.additiveCode && match.endIndex >= (fullMatch?.endIndex ?? 0) ? match : undefined;
 }

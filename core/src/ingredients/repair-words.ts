@@ -2,6 +2,7 @@ import type { Lexicon } from './lexicon.ts';
 import { createWordKey } from './normalize-word.ts';
 import { listCorrections, type KnownWord } from './spelling-index.ts';
 import { createWordToken, type Token } from './tokenize.ts';
+import { chemicalPrefixes, shortSplitParts } from './vocabulary/word-parts.ts';
 
 export interface LexiconToken extends Token {
   /** Defined for a word that the lexicon lacks: the known words that are one edit away. */
@@ -10,10 +11,9 @@ export interface LexiconToken extends Token {
 
 const minCorrectedWordLength = 4;
 const maxRepairedWordLength = 30;
-/** Two known words are joined only into a word of this length: "mono sódico", but not "pan ela". */
-const minCompoundLength = 9;
+const minMistypedJoinLength = 8;
+const minJoinedLength = 4;
 const minSplitPartLength = 4;
-const shortSplitParts = new Set(['de', 'en', 'y', 'sal', 'con']);
 
 /** Joins hyphenated words, splits words that lost a space, and lists the corrections of unknown words. */
 export function repairWords(tokens: Token[], lexicon: Lexicon): LexiconToken[] {
@@ -41,20 +41,20 @@ function repairWord(token: Token, lexicon: Lexicon): LexiconToken[] {
   return parts?.flatMap((part) => repairWord(part, lexicon)) ?? [{ ...token, corrections }];
 }
 
-function joinWords(
-  left: Token,
-  right: Token | undefined,
-  { canonicalKeys, root }: Lexicon,
-): Token | undefined {
+function joinWords(left: Token, right: Token | undefined, lexicon: Lexicon): Token | undefined {
   if (left.type !== 'word' || right?.type !== 'word' || right.text.length < 2) return undefined;
-  const areBothKnown = canonicalKeys.has(left.key) && canonicalKeys.has(right.key);
-  const text = left.text + right.text;
-  // A known word that is a term on its own, such as "soy" in "soy bean", keeps its meaning.
-  if (areBothKnown && (text.length < minCompoundLength || root.children?.get(left.key)?.term?.allergens)) {
-    return undefined;
-  }
-  const joinedToken = createWordToken(text, left.start, right.end);
-  return canonicalKeys.has(joinedToken.key) ? joinedToken : undefined;
+  const { canonicalKeys, root, spellingIndex } = lexicon;
+  const knownCount = Number(canonicalKeys.has(left.key)) + Number(canonicalKeys.has(right.key));
+  if (knownCount === 2 && !chemicalPrefixes.has(left.text)) return undefined;
+
+  const joinedToken = createWordToken(left.text + right.text, left.start, right.end);
+  const hasAllergen = ({ key }: Token) => root.children?.get(key)?.term?.allergens !== undefined;
+  const hidesAllergen = (hasAllergen(left) || hasAllergen(right)) && !hasAllergen(joinedToken);
+  if (joinedToken.text.length < minJoinedLength || hidesAllergen) return undefined;
+  if (canonicalKeys.has(joinedToken.key)) return joinedToken;
+  // OCR often reads a letter as a space: "bica bonato".
+  const mayLackLetter = knownCount === 0 && joinedToken.text.length >= minMistypedJoinLength;
+  return mayLackLetter && listCorrections(joinedToken, spellingIndex).length > 0 ? joinedToken : undefined;
 }
 
 /** Splits "harinadetrigo" into known words, preferring a long first word. */

@@ -8,6 +8,7 @@ const nutrientTerm: Term = { kind: 'nutrient' };
 /** What an item says about the terms in it and next to it. */
 interface ItemSummary {
   namesFood: boolean;
+  namesSugar: boolean;
   namesNutrient: boolean;
   namesClass: boolean;
   namesColorClass: boolean;
@@ -45,7 +46,13 @@ export function resolveContext(items: Item[]): void {
 }
 
 function dependsOnContext({ term }: Phrase): boolean {
-  return Boolean(term.isGeneric ?? term.hasAllergenFreeVariant ?? term.additiveCode);
+  return Boolean(
+    term.isGeneric ?? term.hasAllergenFreeVariant ?? term.additiveCode ?? isSweetenerClass(term),
+  );
+}
+
+function isSweetenerClass({ kind, adds }: Term): boolean {
+  return kind === 'additiveClass' && adds !== undefined;
 }
 
 function summarizeItem({ phrases }: Item): ItemSummary {
@@ -53,13 +60,14 @@ function summarizeItem({ phrases }: Item): ItemSummary {
     ({ statement }) => statement !== 'negation' && statement !== 'flavor',
   );
   const deniedPhrases = phrases.filter(
-    ({ statement, term }) => statement === 'negation' && term.isAllergenName,
+    ({ statement, term }) => statement === 'negation' && term.coversAllergen,
   );
   // With two ingredients in one item, a comma was lost and the claim may concern either.
   const hasOneIngredient =
     affirmedPhrases.filter((phrase) => isIngredient(phrase) && phrase.term.allergens).length <= 1;
   return {
     namesFood: affirmedPhrases.some(({ term }) => term.kind === 'food' && !term.adds),
+    namesSugar: affirmedPhrases.some(({ term }) => term.adds?.includes('sugar') && !term.isCompound),
     namesNutrient: affirmedPhrases.some((phrase) => hasKind(phrase, ['nutrient'])),
     namesClass: affirmedPhrases.some((phrase) => hasKind(phrase, ['additiveClass'])),
     namesColorClass: affirmedPhrases.some(({ term }) => term.isColorClass),
@@ -69,6 +77,10 @@ function summarizeItem({ phrases }: Item): ItemSummary {
 
 function resolveTerm({ term, statement }: Phrase, context: ItemContext): Term {
   const { own, parent, child, annotation } = context;
+  if (isSweetenerClass(term)) {
+    // Some labels call sugar an "edulcorante". A real sweetener beside it is found by its own name.
+    return [own, parent, child].some((summary) => summary?.namesSugar) ? { kind: 'additiveClass' } : term;
+  }
   if (term.needsColorClass) {
     const isColor = [own, parent, annotation].some((summary) => summary?.namesColorClass);
     return isColor

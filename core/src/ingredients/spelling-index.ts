@@ -11,6 +11,8 @@ export interface KnownWord {
 export type SpellingIndex = Map<string, KnownWord[]>;
 
 const affixLength = 2;
+/** A word of this length is still unambiguous with two errors. */
+const minDoubleTypoLength = 10;
 
 function listAffixes(spelling: string): string[] {
   return [`${spelling.slice(0, affixLength)}-`, `-${spelling.slice(-affixLength)}`];
@@ -29,14 +31,14 @@ export function buildSpellingIndex(keysByWord: Map<string, string>): SpellingInd
   return index;
 }
 
-/** Returns the known words that are one edit away from `token`. */
+/** Returns the known words that are one edit away from `token`, or failing that two for a long word. */
 export function listCorrections(token: Token, index: SpellingIndex): KnownWord[] {
   const spelling = createSpelling(token.text);
-  const corrections = new Set<KnownWord>();
-  for (const affix of listAffixes(spelling)) {
-    for (const knownWord of index.get(affix) ?? []) {
-      if (isWithinEditDistance(spelling, knownWord.spelling, 1)) corrections.add(knownWord);
-    }
-  }
-  return [...corrections];
+  const candidates = listAffixes(spelling).flatMap((affix) => index.get(affix) ?? []);
+  const listWithinDistance = (maxEditCount: number) => [
+    ...new Set(candidates.filter((word) => isWithinEditDistance(spelling, word.spelling, maxEditCount))),
+  ];
+  const corrections = listWithinDistance(1);
+  if (corrections.length > 0 || spelling.length < minDoubleTypoLength) return corrections;
+  return listWithinDistance(2).filter((word) => word.spelling.length >= minDoubleTypoLength);
 }

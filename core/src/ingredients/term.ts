@@ -59,6 +59,8 @@ export interface Term {
   isGeneric?: boolean;
   /** A claim on the same item removes the allergen: "avena sin gluten". */
   hasAllergenFreeVariant?: boolean;
+  /** A dish with a recipe of its own: "galleta". Without its ingredients it is only a product's name. */
+  isCompound?: boolean;
   /** Labels declare the allergen by this name, so in "aroma (leche)" it is not the name of a flavor. */
   isAllergenName?: boolean;
   /** The name stands for every source of its allergen: "lácteos", but not "lactosa". */
@@ -77,6 +79,7 @@ export type Statement = 'ingredients' | 'contains' | 'traces' | 'negation' | 'fl
 export interface Phrase extends TextSpan {
   term: Term;
   statement: Statement;
+  tokenIndex: number;
   tokenCount: number;
 }
 
@@ -87,7 +90,7 @@ export function isSeparator({ term }: Phrase): boolean {
   return separatorKindSet.has(term.kind);
 }
 
-export function isIngredient({ term }: Phrase): boolean {
+export function isIngredient({ term }: { term: Term }): boolean {
   return ingredientKindSet.has(term.kind);
 }
 

@@ -6,10 +6,38 @@ export const equivalentWords = `sodio/sódico/sódica, potasio/potásico/potási
 /** The allergenic sources that the name of an additive can state. */
 export const sourceAllergenWords = ['soya', 'soja', 'soy', 'soybean', 'huevo', 'egg', 'trigo', 'wheat'];
 
-/** Abbreviations and frequent misspellings, which the additive table does not list as names. */
+/** Color Index names and numbers, abbreviations and frequent misspellings, which the additive table omits. */
 export const additiveSpellings: Record<string, string> = {
+  E100: 'ci 75300',
+  E102: 'amarillo alimentos 4, ci 19140, amarillo laca 5',
+  E110: 'amarillo alimentos 3, ci 15985, amarillo laca 6',
+  E120: 'rojo 4 natural, ci 75470',
+  E122: 'rojo alimentos 3, ci 14720',
+  E123: 'rojo alimentos 9, ci 16185',
+  E124: 'rojo alimentos 7, ci 16255, red punzó',
+  E127: 'rojo alimentos 14, ci 45430, rojo laca 3',
+  E129: 'rojo alimentos 17, rojo 17, ci 16035, rojo laca 40',
+  E132: 'azul alimentos 1, ci 73015, azul laca 2',
+  E133: 'azul alimentos 2, ci 42090, azul laca 1, bright blue',
+  E160a: 'anaranjado alimentos 5, ci 40800',
+  E160b: 'ci 75120',
+  E160e: 'anaranjado alimentos 6',
+  E171: 'ci 77891',
+  E220: 'dióxido de sulfuro, so2',
+  E290: 'gas carbónico, co2',
   E319: 'tbho, tbqh',
   E322: 'lecticina, leticina',
-  E900: 'silicona',
+  E336: 'tartrato monopotásico',
+  E385: 'edetato',
+  E471: 'mono glicéridos, mono diglicéridos, monopalmitato de glicerilo, mono y glicéridos',
+  E472a: 'ésteres acéticos',
+  E472b: 'ésteres lácticos',
+  E472c: 'ésteres cítricos',
+  E472e: 'diacetiltartárico, diacetil tartárico',
+  E476: 'ricinoleato de poliglicerol, poliglicerol de ricinoleato, poliglicerol del ácido ricinoleico',
+  E481: 'lactilato, lactilato de estearoilo',
+  E541: 'fosfato de aluminio',
+  E554: 'silicio aluminato de sodio, silico aluminato de sodio',
+  E900: 'silicona, dimeticona',
   E953: 'isomaltol, isomaltosa',
 };

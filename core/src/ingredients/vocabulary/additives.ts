@@ -53,7 +53,7 @@ export const additiveTerms: VocabularyGroup[] = [
     allergens: ['sulfites'],
     isAllergenName: true,
     coversAllergen: true,
-    phrases: 'sulfito/sulfite/sulphite/sulfitante/sulfitado/sulfitada/sulfiting/bisulfito/bisulfite',
+    phrases: 'sulfito/sulfite/sulphite/sulfitante/sulfitado/sulfitada/sulfiting',
   },
 
   {
@@ -61,6 +61,12 @@ export const additiveTerms: VocabularyGroup[] = [
     kind: 'descriptor',
     phrases: `ácidos grasos, grasos de glicerol, ácido graso omega, ácido linoleico, ácido oleico, fatty acids,
       glycerides, glicéridos, arábiga, ésteres`,
+  },
+
+  {
+    // Without its cation or number, each could be any of several additives.
+    kind: 'additive',
+    phrases: 'fosfato/phosphate, polisorbato, citrato, lactato, carbonato, gluconato, hemicelulosa',
   },
 
   // Each is a food or a vitamin unless the label presents it as a color.

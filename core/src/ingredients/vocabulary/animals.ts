@@ -33,7 +33,7 @@ export const animals: VocabularyGroup[] = [
     ...shellfish,
     kind: 'food',
     phrases: `camarón/shrimp/gamba, langostino/prawn, langosta/bogavante/lobster, cangrejo/jaiba/crab/crabmeat, centolla,
-      cigala/crayfish, krill/kril, calamar/squid/pota/jibia/sepia/chipirón, pulpo/octopus, mejillón/mussel,
+      cigala/crayfish, krill/kril, calamar/squid/jibia/sepia/chipirón, pulpo/octopus, mejillón/mussel,
       almeja/clam/chipichipi/chipi chipi, ostra/ostión/oyster, vieira/scallop, berberecho, piangua, caracol/snail,
       abulón/abalone`,
   },
@@ -50,9 +50,14 @@ export const animals: VocabularyGroup[] = [
   {
     kind: 'processed',
     animal: 'flesh',
+    isCompound: true,
     phrases: `jamón/ham/prosciutto, tocineta/bacon/beicon/panceta, chorizo, salchicha/sausage, salchichón, salami,
-      pepperoni/peperoni, mortadela, morcilla, longaniza, butifarra, cábano, chicharrón, lechona, cecina, pastrami, paté,
-      gelatina/grenetina/gelatin, colágeno/collagen, cuajo/rennet/renina, pepsina/pepsin, tripa natural, hemoglobina,
+      pepperoni/peperoni, mortadela, morcilla, longaniza, butifarra, cábano, chicharrón, lechona, cecina, pastrami, paté`,
+  },
+  {
+    kind: 'processed',
+    animal: 'flesh',
+    phrases: `gelatina/grenetina/gelatin, colágeno/collagen, cuajo/rennet/renina, pepsina/pepsin, tripa natural, hemoglobina,
       plasma, caldo de hueso/bone broth, proteína animal, origen animal`,
   },
   {

@@ -15,7 +15,7 @@ export const cereals: VocabularyGroup[] = [
   {
     ...gluten,
     kind: 'food',
-    phrases: `espelta/spelt/escanda, kamut/khorasan, triticale, farro/emmer/einkorn, bulgur/burgol/bulgar, freekeh,
+    phrases: `espelta/spelt/escanda, kamut/khorasan, triticale, farro/emmer/einkorn, bulgur/burgol, freekeh,
       cuscús/couscous/cous cous, durum, tritordeum, cuchuco, farina, graham, wheatgrass`,
   },
   {
@@ -44,6 +44,7 @@ export const cereals: VocabularyGroup[] = [
   {
     ...gluten,
     kind: 'processed',
+    isCompound: true,
     hasAllergenFreeVariant: true,
     phrases: `pan/bread, miga de pan/pan rallado/breadcrumb/panko, apanado/apanada/apanadura/empanizado/empanizador/
       rebozado/breaded/breading, galleta/galletita/cookie/biscuit/cracker, oblea/barquillo/wafer, bizcocho/bizcochuelo,
@@ -52,14 +53,14 @@ export const cereals: VocabularyGroup[] = [
   },
   {
     kind: 'food',
-    phrases: `trigo sarraceno/alforfón/buckwheat/trigo negro/harina de trigo sarraceno/sémola de trigo sarraceno,
+    phrases: `trigo sarraceno/sarraceno/alforfón/buckwheat/trigo negro/harina de trigo sarraceno/sémola de trigo sarraceno,
       maíz/corn/maize/mais/choclo/elote/mazorca/cornmeal, arroz/rice, quinua/quinoa, mijo/millet, sorgo/sorghum, teff,
       kiwicha, cañihua, sagú, achira, tapioca, árbol del pan/fruta de pan`,
   },
   {
     kind: 'processed',
-    phrases: `${combinePhrases('gluten de, malta de', 'maíz, arroz, sorgo')}, corn gluten, cereal, arepa, tortilla, masa,
+    phrases: `${combinePhrases('gluten de, malta de', 'maíz, arroz, sorgo')}, corn gluten, masa,
       nixtamal, maicena/maizena/cornstarch, almidón/fécula/starch, dextrina/dextrin, maltodextrina/maltodextrin, maltol,
-      etilmaltol, pan de abeja`,
+      etilmaltol, pan de abeja, pasta de, en pasta`,
   },
 ];

@@ -7,7 +7,7 @@ export const foreignAllergens: VocabularyGroup[] = [
   {
     ...foreign,
     allergens: ['gluten'],
-    phrases: `centeio, aveia, blé, froment, orge, seigle, avoine, épeautre, frumento, grano tenero, grano duro, orzo,
+    phrases: `centeio, de aveia, de blé, froment, seigle, avoine, épeautre, frumento, grano tenero, grano duro, orzo,
       segale, glutine, weizen, weizenmehl, gerste, gerstenmalz, roggen, hafer, dinkel`,
   },
   {
@@ -22,10 +22,10 @@ export const foreignAllergens: VocabularyGroup[] = [
   {
     ...foreign,
     allergens: ['treeNuts'],
-    phrases: `amêndoa, avelã, castanha, nozes, amande, noisette, noix, fruits à coque, mandorle, nocciole, noci,
+    phrases: `amêndoa, castanha, nozes, amande, noisette, noix, fruits à coque, mandorle, nocciole, noci,
       frutta a guscio, mandeln, haselnüsse, schalenfrüchte`,
   },
-  { ...foreign, allergens: ['soy'], phrases: 'soia, sojalecithin' },
+  { ...foreign, allergens: ['soy'], phrases: 'di soia, sojalecithin' },
   { ...foreign, allergens: ['sesame'], phrases: 'gergelim' },
   { ...foreign, allergens: ['fish'], animal: 'flesh', phrases: 'peixe, atum, poisson, thon, tonno, fisch' },
   { ...foreign, allergens: ['shellfish'], animal: 'flesh', phrases: 'camarão, crevette, gamberi, crostacei' },
@@ -34,6 +34,6 @@ export const foreignAllergens: VocabularyGroup[] = [
     kind: 'descriptor',
     isForeign: true,
     phrases: `açúcar, farinha, óleo, amido, gordura, xarope, corante, fermento químico, milho, cacau, sucre, huile, eau, sel,
-      sirop, amidon, émulsifiant, zucchero, acqua, olio, aromi, emulsionanti, zucker, wasser, salz`,
+       amidon, farine, poudre,  gomme, tournesol, massa, émulsifiant, zucchero, acqua, olio, aromi, emulsionanti, zucker, wasser, salz`,
   },
 ];

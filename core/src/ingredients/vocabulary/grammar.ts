@@ -2,7 +2,7 @@ import type { VocabularyGroup } from '../term.ts';
 import { combinePhrases } from './notation.ts';
 
 /** Words that may stand inside any phrase: "amarillo No. 5" matches "amarillo 5". */
-export const optionalWords = ['de', 'del', 'of', 'no', 'n', 'nro', 'numero', 'number'];
+export const optionalWords = ['de', 'del', 'of', 'no', 'n', 'nro', 'numero', 'num', 'number'];
 
 const facilities = `planta, equipo, línea, línea de producción, línea de proceso, línea de empaque, instalación,
   maquinaria, máquina, fábrica, área, establecimiento, ambiente, lugar`;
@@ -25,7 +25,7 @@ export const grammar: VocabularyGroup[] = [
     phrases: `de, del, a, al, el, la, los, las, of, the, tipo, adición, contenido, ningún, ninguna, added, any,
       ingredientes de, productos, derivados`,
   },
-  { kind: 'listHeader', phrases: 'ingredientes:, composición:' },
+  { kind: 'listHeader', phrases: 'ingredientes:' },
   {
     kind: 'containsMarker',
     phrases: 'contiene, contienen, contains, contém, alérgenos:, alergénicos:, allergens:',
@@ -42,10 +42,10 @@ export const grammar: VocabularyGroup[] = [
       same equipment, same facility, same line, also processes, also handles,
       pode conter, traços, peut contenir, può contenere, tracce, spuren`,
   },
-  { kind: 'negation', phrases: 'sin, no, non, cero, zero, without, sem, sans, senza' },
+  { kind: 'negation', phrases: 'sin, no, non, without' },
   {
     kind: 'listNegation',
-    phrases: `libre de, exento de, exenta de, no contiene, no contienen, no tiene, não contém, free from, free of,
+    phrases: `libre de, exento de, exenta de, no contiene, no contienen, no tiene,  free from, free of,
       does not contain, contains no`,
   },
   { kind: 'negationSuffix', phrases: 'free' },
@@ -64,7 +64,8 @@ export const grammar: VocabularyGroup[] = [
     kind: 'descriptor',
     phrases: `que contiene, que contienen, that contain, containing, siguientes alérgenos, otros alérgenos,
       de alérgenos, following allergens, free range, free flowing, cage free, libre pastoreo, minerales traza,
-      elementos traza, trace minerals`,
+      elementos traza, trace minerals, sem glúten, não contém glúten, sem lactose, sans gluten, senza glutine,
+      cero lactosa, 0 lactosa, 0 gluten, glutenfree`,
   },
   {
     kind: 'noticeMarker',

@@ -14,8 +14,7 @@ export const milkAndEgg: VocabularyGroup[] = [
     kind: 'food',
     isAllergenName: true,
     coversAllergen: true,
-    phrases: `leche/milk/milks/${combinePhrases('leche de', 'vaca/cabra/búfala/oveja')}/
-      ${combinePhrases('leche', 'entera/descremada/semidescremada/en polvo/líquida/fresca')}`,
+    phrases: 'leche/milk',
   },
   {
     ...milk,
@@ -41,6 +40,14 @@ export const milkAndEgg: VocabularyGroup[] = [
       bechamel, chantilly, capuchino/cappuccino, pandebono/pan de bono, pandeyuca/pan de yuca, almojábana,
       crema agria/sour cream/crema ácida, half and half, milkshake, cheesecake`,
   },
+  {
+    ...milk,
+    kind: 'food',
+    phrases: combinePhrases(
+      'leche',
+      'de vaca/de cabra/de búfala/de oveja/entera/descremada/en polvo/líquida/fresca',
+    ),
+  },
   { ...milk, kind: 'form', phrases: 'deslactosada/deslactosado, semidescremada/semidescremado' },
   {
     ...milk,
@@ -58,18 +65,26 @@ export const milkAndEgg: VocabularyGroup[] = [
       chocolate blanco/white chocolate, chocolate de leche/chocolate con leche/milk chocolate, tres leches, natilla,
       toffee, butterscotch, panelita, cortado de leche`,
   },
-  { ...milk, kind: 'processed', adds: ['sugar'], hasAllergenFreeVariant: true, phrases: 'helado/ice cream' },
+  {
+    ...milk,
+    kind: 'processed',
+    adds: ['sugar'],
+    isCompound: true,
+    hasAllergenFreeVariant: true,
+    phrases: 'helado/ice cream',
+  },
   {
     ...egg,
     kind: 'food',
     isAllergenName: true,
     coversAllergen: true,
-    phrases: `huevo/egg/${combinePhrases('huevo', 'de gallina/de codorniz/entero/en polvo/líquido/pasteurizado')}`,
+    phrases: 'huevo/egg',
   },
   {
     ...egg,
     kind: 'food',
-    phrases: 'yema/yolk/yema de huevo/egg yolk, claras de huevo/egg white',
+    phrases: `${combinePhrases('huevo', 'de gallina/de codorniz/entero/en polvo/líquido/pasteurizado')},
+      yema/yolk/yema de huevo/egg yolk, clara de huevo/egg white`,
   },
   {
     ...egg,
@@ -81,6 +96,7 @@ export const milkAndEgg: VocabularyGroup[] = [
     ...egg,
     kind: 'processed',
     adds: ['fat'],
+    isCompound: true,
     hasAllergenFreeVariant: true,
     phrases: 'mayonesa/mayonnaise, alioli/aioli',
   },

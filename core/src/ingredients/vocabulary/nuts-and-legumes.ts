@@ -35,7 +35,7 @@ export const nutsAndLegumes: VocabularyGroup[] = [
     ...treeNuts,
     kind: 'food',
     isAllergenName: true,
-    phrases: `nuez/nueces/nues/walnut/nuez de nogal/nogal/nuez de castilla, almendra/almond/almendrado/almendrada,
+    phrases: `nuez/nueces/walnut/nuez de nogal/nogal/nuez de castilla, almendra/almond/almendrado/almendrada,
       avellana/hazelnut/filbert, marañón/anacardo/cashew/merey/cajú/nuez de la india/nuez de marañón/castaña de cajú,
       pistacho/pistache/pistachio, macadamia/nuez de macadamia, pecana/pecan/pacana/pecano/nuez pecana,
       nuez del brasil/nuez de brasil/brazil nut/coquito de brasil, piñón/pine nut, castaña/chestnut`,
@@ -78,6 +78,6 @@ export const nutsAndLegumes: VocabularyGroup[] = [
   {
     kind: 'processed',
     phrases: `leche vegetal, queso vegano, crema vegetal, mantequilla vegetal, carne vegetal, coconut cream, creamer,
-      crema no láctea, non dairy/nondairy, leche de tigre, salsa de tomate`,
+      crema no láctea, non dairy/nondairy, leche de tigre`,
   },
 ];

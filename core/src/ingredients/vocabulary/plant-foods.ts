@@ -10,7 +10,7 @@ export const plantFoods: VocabularyGroup[] = [
       durazno/melocotón/peach, albaricoque/chabacano/apricot, ciruela/plum/prune/ciruela pasa, naranja/orange,
       mandarina/tangerine, limón/lemon, lima/lime, toronja/pomelo/grapefruit, piña/pineapple, mango, papaya, papayuela,
       banano/banana, plátano/plantain, guineo, guayaba/guava, guanábana, maracuyá/passion fruit, gulupa, granadilla, curuba,
-      lulo, feijoa, uchuva, pitaya/pitahaya, tamarindo/tamarind, borojó, chontaduro, corozo, copoazú, arazá, camu camu,
+      lulo, feijoa, uchuva/gooseberry/goldenberry, pitaya/pitahaya, tamarindo/tamarind, borojó, chontaduro, corozo, copoazú, arazá, camu camu,
       asaí/açaí, acerola, zapote, níspero, mangostino, carambolo, kiwi, melón, sandía/patilla/watermelon, higo/breva/fig,
       dátil/date, granada/pomegranate, coco/coconut, aguacate/avocado/palta, aceituna/oliva/olive, membrillo, lichi/lychee,
       grosella/currant, saúco/elderberry, goji, berry/baya, tomate de árbol, noni, lúcuma, tejocote, guaraná`,
@@ -34,7 +34,7 @@ export const plantFoods: VocabularyGroup[] = [
     phrases: `fríjol/bean/alubia/judía/poroto/caraota, lenteja/lentil, garbanzo/chickpea, arveja/guisante/chícharo/pea, haba,
       habichuela/ejote, guandú/guandul, blanquillo, lupino/altramuz/lupin, algarrobo/algarroba/carob, chía, linaza/lino/
       flax/flaxseed/linseed, girasol/maravilla/sunflower, pepita, canola/colza/rapeseed, palma/palm, palmiste, cártamo/safflower,
-      algodón/cottonseed, cáñamo/hemp, amapola/poppy, sacha inchi, psyllium, karité/shea, alpiste, cacao/cocoa, café/coffee`,
+      algodón/cottonseed, cáñamo/hemp, amapola/poppy, sacha inchi, psyllium, karité/shea, alpiste, cacao/cocoa, café/coffee/coffea`,
   },
   {
     // Herbs and spices
@@ -47,23 +47,28 @@ export const plantFoods: VocabularyGroup[] = [
       toronjil, cidrón, valeriana, caléndula, lavanda, jazmín, hibisco/jamaica/hibiscus, rosa mosqueta/escaramujo, moringa,
       ginseng, regaliz/licorice, lúpulo/hops, eucalipto, tila/tilo, boldo, bergamota, wasabi`,
   },
-  { kind: 'food', phrases: 'agua/water' },
+
   {
     kind: 'form',
-    phrases: `semilla/seed, grano/grain, pulpa/pulp, puré/puree, jugo/zumo/juice, hojuela/copo/flake, hoja/leaf/leaves,
+    phrases: `agua/water, semilla/seed, grano/grain, pulpa/pulp, puré/puree, jugo/zumo/juice, hojuela/copo/flake, hoja/leaf/leaves,
       raíz/root, flor/flower, cáscara/peel, nibs, filete/fillet, lomo/lomito`,
   },
   {
     kind: 'processed',
     phrases: `especia/spice, hierba/herb, condimento/sazonador/seasoning/adobo/aliño, curry, vinagre/vinegar,
-      levadura/yeast, polvo de hornear/polvo para hornear/baking powder, enzima/enzyme, amilasa/amylase, proteasa, lactasa/
-      lactase, lipasa, xilanasa, quimosina, transglutaminasa, cultivo/culture, fermento, probiótico/probiotic, prebiótico,
+      levadura/yeast, polvo de hornear/polvo para hornear/baking powder, enzima/enzyme, amilasa/alfa amilasa/amylase/alpha amylase, glucuronolactona, proteasa, lactasa/
+      lactase, lipasa, xilanasa, hemicelulasa, fosfolipasa, oxidasa, papaína, quimosina, transglutaminasa, cultivo/culture, fermento, probiótico/probiotic, prebiótico,
       bacteria/bifidobacteria, saccharomyces, lactobacillus, streptococcus, lactococcus, bifidobacterium, bacillus, extracto/extract, oleorresina/
       oleoresin, infusión, proteína/protein, fibra/fiber/fibre, inulina/inulin,
       oligofructosa/fructooligosacáridos/fos, alulosa/allulose, cafeína/caffeine, taurina/taurine, carnitina, creatina,
       aminoácido, vainillina/vanillin/vanilina/etilvainillina/etilvanillina, mentol, quinina, humo/smoke, alcohol/etanol,
-      vino/wine, licor/liquor, ron/rum, brandy, whisky, aguardiente, vodka, tequila, mosto, sidra, salsa/sauce, kétchup,
-      caldo/broth/stock, aderezo, relleno/filling, bebida, paste, goma base/gum base/base de goma, hielo, cal, omega, dha,
+      vino/wine, licor/liquor, ron/rum, brandy, whisky, aguardiente, vodka, tequila, mosto, sidra, paste, goma base/gum base/base de goma, hielo, cal, omega, dha,
        agua carbonatada/agua gasificada/carbonated water`,
+  },
+  {
+    kind: 'processed',
+    isCompound: true,
+    phrases: `salsa/sauce, kétchup/catsup/salsa de tomate, caldo/broth/stock, sopa/soup, aderezo/dressing, relleno/filling,
+      bebida/beverage/drink, postre/dessert, barra, snack/pasabocas, arepa, empanada, tamal, tortilla, cereal`,
   },
 ];

@@ -6,7 +6,7 @@ export const saltSugarFat: VocabularyGroup[] = [
   {
     kind: 'processed',
     adds: ['salt'],
-    phrases: 'salmuera/brine, salado/salada/salted, sal de cura/sal curante, consomé, encurtido/pickle',
+    phrases: 'salmuera/brine, salado/salada/salted,  consomé, encurtido/pickle',
   },
   {
     kind: 'food',
@@ -17,13 +17,18 @@ export const saltSugarFat: VocabularyGroup[] = [
   {
     kind: 'processed',
     adds: ['sugar'],
-    phrases: `jarabe/sirope/syrup, almíbar, glucosa/glucose, dextrosa/dextrose, fructosa/fructose/fructuosa,
+    phrases: `jarabe/sirope/syrup, almíbar, glucosa/glucose, dextrosa/dextrose, fructosa/fructose/fructuosa/levulosa,
       maltosa/maltose, galactosa, trehalosa, isomaltulosa, jmaf, agave, maple/arce, ${combinePhrases('miel de', 'agave, maple, arce, maíz, yacón')},
       azucarado/azucarada/endulzado/endulzada/sweetened, caramelizado/caramelizada/garapiñado, confitado/confitada/candied,
       cristalizado/cristalizada, glaseado/glaseada, mermelada/jam/confitura, jalea/jelly, bocadillo, con dulce,
       néctar, masmelo/malvavisco/marshmallow, fondant, grajea/gragea, candy, confite, jugo de caña/cane juice/guarapo,
-      ${combinePhrases('jugo, zumo', 'concentrado')}, concentrado de jugo, concentrado de fruta, juice concentrate,
-      chocolate/chocolatina, cobertura`,
+      ${combinePhrases('jugo, zumo', 'concentrado')}, concentrado de jugo, concentrado de fruta, juice concentrate`,
+  },
+  {
+    kind: 'processed',
+    adds: ['sugar'],
+    isCompound: true,
+    phrases: 'chocolate/chocolatina, cobertura/coating',
   },
   {
     kind: 'processed',
@@ -42,7 +47,7 @@ export const saltSugarFat: VocabularyGroup[] = [
   },
   {
     kind: 'descriptor',
-    phrases: `${combinePhrases('0, bajo en, baja en, reducido en, reducida en, low, reduced', 'grasa, azúcar, sal, sodio, fat, sugar, sodium')},
+    phrases: `${combinePhrases('0, cero, zero, bajo en, baja en, reducido en, reducida en, low, reduced', 'grasa, azúcar, sal, sodio, fat, sugar, sodium')},
       materia grasa, nonfat, lowfat, unsalted, unsweetened, aceite esencial, essential oil`,
   },
 ];

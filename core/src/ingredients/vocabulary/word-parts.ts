@@ -1,0 +1,7 @@
+/** Prefixes that labels often write apart from their word: "mono sódico", "poli fosfato". */
+export const chemicalPrefixes = new Set(
+  'mono di tri tetra poli poly meta piro orto beta malto lacto carboxi metil etil'.split(' '),
+);
+
+/** The only short words that are split off a word that lost a space: "harinadetrigo". */
+export const shortSplitParts = new Set(['de', 'en', 'y', 'sal', 'con']);
