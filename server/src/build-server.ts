@@ -6,6 +6,7 @@ import { createHttpServer, type HttpServer } from './http/create-http-server.ts'
 import { registerHealthRoute } from './http/health-route.ts';
 import { requireInstallId } from './http/install-id.ts';
 import type { LogStream } from './http/logging.ts';
+import { registerModeration } from './moderation/register-moderation.ts';
 import { createDiskPhotoStore } from './photos/disk-photo-store.ts';
 import type { PhotoStore } from './photos/photo-store.ts';
 import { registerThumbnailRoute } from './photos/thumbnail-route.ts';
@@ -40,6 +41,9 @@ export async function buildServer({
 
   registerHealthRoute(server, pool);
   registerThumbnailRoute(server, pool, photoStore);
+  if (config.moderatorPassword) {
+    await registerModeration(server, { pool, photoStore, password: config.moderatorPassword });
+  }
 
   await server.register(async (appScope: HttpServer) => {
     requireInstallId(appScope);

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { preparations } from '../api/products.ts';
 import { nutrientKeys, type NutrientAmounts, type NutrientKey } from '../nutrients/index.ts';
-import { amountBases, productDraftSchema, type AmountBasis, type PartialDraft } from './draft.ts';
+import {
+  amountBases,
+  moderatorDraftSchema,
+  productDraftSchema,
+  type AmountBasis,
+  type PartialDraft,
+} from './draft.ts';
 import {
   convertServingToPer100,
   convertToLabelUnit,
@@ -34,26 +40,31 @@ const draftFormValuesSchema = z.object({
 export type DraftFormValues = z.infer<typeof draftFormValuesSchema>;
 
 /** Validates a form and outputs a `ProductDraft`. Issue paths are form fields; messages are `DraftIssueCode`s. */
-export const draftFormSchema = draftFormValuesSchema.transform((values, context) => {
-  const numberIssues = findNumberIssues(values);
-  const result = productDraftSchema.safeParse({
-    ...values,
-    servingSize: readNumber(values.servingSize),
-    nutrients: { ...readFormAmounts(values), hasSweeteners: values.hasSweeteners || null },
-  });
-  if (result.success && numberIssues.length === 0) return result.data;
+export const draftFormSchema = createFormSchema(productDraftSchema);
+export const moderatorFormSchema = createFormSchema(moderatorDraftSchema);
 
-  const reportedPaths = new Set(numberIssues.map(({ path }) => path.join('.')));
-  // Without a serving size, typed energy cannot be converted, but it is not missing.
-  if (readNumber(values.nutrients.energyKcal) !== null && readFormAmounts(values).energyKcal === null) {
-    reportedPaths.add('nutrients.energyKcal');
-  }
-  const draftIssues = result.error?.issues.filter(({ path }) => !reportedPaths.has(path.join('.'))) ?? [];
-  for (const { path, message } of [...numberIssues, ...draftIssues]) {
-    context.addIssue({ code: 'custom', path, message });
-  }
-  return z.NEVER;
-});
+function createFormSchema<Draft>(draftSchema: z.ZodType<Draft>) {
+  return draftFormValuesSchema.transform((values, context) => {
+    const numberIssues = findNumberIssues(values);
+    const result = draftSchema.safeParse({
+      ...values,
+      servingSize: readNumber(values.servingSize),
+      nutrients: { ...readFormAmounts(values), hasSweeteners: values.hasSweeteners || null },
+    });
+    if (result.success && numberIssues.length === 0) return result.data;
+
+    const reportedPaths = new Set(numberIssues.map(({ path }) => path.join('.')));
+    // Without a serving size, typed energy cannot be converted, but it is not missing.
+    if (readNumber(values.nutrients.energyKcal) !== null && readFormAmounts(values).energyKcal === null) {
+      reportedPaths.add('nutrients.energyKcal');
+    }
+    const draftIssues = result.error?.issues.filter(({ path }) => !reportedPaths.has(path.join('.'))) ?? [];
+    for (const { path, message } of [...numberIssues, ...draftIssues]) {
+      context.addIssue({ code: 'custom', path, message });
+    }
+    return z.NEVER;
+  });
+}
 
 interface DraftFormOptions {
   basis?: AmountBasis;

@@ -89,6 +89,13 @@ export const productDraftSchema = z.object({
 });
 export type ProductDraft = z.output<typeof productDraftSchema>;
 
+/** A moderator can also edit an imported product whose energy is unknown. */
+export const moderatorDraftSchema = productDraftSchema.extend({
+  nutrients: productDraftSchema.shape.nutrients.extend({
+    energyKcal: allowUnknown(createAmountSchema(maxNutrientAmounts.energyKcal)),
+  }),
+});
+
 /** A draft before validation: any field can be unknown or out of range. Every `Product` is one. */
 export const partialDraftSchema = z.object({
   name: z.string().nullable(),

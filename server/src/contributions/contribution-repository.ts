@@ -88,6 +88,11 @@ export async function deleteAbandonedContributions(database: Queryable): Promise
   ]);
 }
 
+/** `database` must be in a transaction. */
+export async function deleteUnsubmittedOfInstall(database: Queryable, installId: string): Promise<void> {
+  await deleteUnsubmitted(database, 'install_id = $1', [installId]);
+}
+
 async function deleteUnsubmitted(database: Queryable, conditionSql: string, values: unknown[]) {
   const { rows } = await database.query<{ id: string }>(
     `DELETE FROM contributions WHERE submitted_at IS NULL AND ${conditionSql} RETURNING id`,
