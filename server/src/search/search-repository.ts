@@ -14,11 +14,12 @@ export async function runSearchSteps(
   if (remainingSteps.length === 0) return [];
   const { rows } = await database.query<ProductRow & { rank: number }>({
     name: 'run-search-steps',
-    text: `SELECT ($4::integer[])[query_index + 1] AS rank, ${productSelectList}
-           FROM search_products($1, $2, $3) JOIN products ON barcode = matched_barcode COLLATE "C"
+    text: `SELECT ($5::integer[])[query_index + 1] AS rank, ${productSelectList}
+           FROM search_products($1, $2, $3, $4) JOIN products ON barcode = matched_barcode COLLATE "C"
            ORDER BY query_index, barcode`,
     values: [
-      remainingSteps.map(({ tsquery }) => tsquery),
+      remainingSteps.map(({ indexQuery }) => indexQuery),
+      remainingSteps.map(({ rowFilter }) => rowFilter),
       remainingSteps[0]?.rank === cursor.rank ? cursor.barcode : '',
       maxCount,
       remainingSteps.map(({ rank }) => rank),

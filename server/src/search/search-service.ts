@@ -3,8 +3,9 @@ import { leafCategories } from '@pilas/core/categories';
 import type { Queryable } from '../database/pool.ts';
 import { buildPage, firstPageCursor, pageSize, type Cursor, type RankedProduct } from './cursor.ts';
 import { listCategoryProducts, runSearchSteps } from './search-repository.ts';
-import { buildSearchSteps, getStepTier, type MatchTier, type SearchTerms } from './search-steps.ts';
+import { buildSearchSteps, getStepTier, type MatchTier, type SearchTerm } from './search-steps.ts';
 import { findCorrections } from './spelling.ts';
+import { findCompletions } from './vocabulary-repository.ts';
 import { splitWords } from './words.ts';
 
 export interface SearchRequest {
@@ -31,7 +32,7 @@ export async function searchProducts(
   }
   const words = splitWords(q).slice(0, maxQueryWordCount);
   if (words.length === 0) return buildPage([]);
-  return buildPage(await findMatches(database, { words, corrections: [], categoryIds }, cursor));
+  return buildPage(await findMatches(database, words, categoryIds, cursor));
 }
 
 function listLeafIds(categoryId: string): string[] {
@@ -43,24 +44,28 @@ function listLeafIds(categoryId: string): string[] {
 /** Runs the tiers from best to worst. Spelling is corrected only when the literal matches leave room. */
 async function findMatches(
   database: Queryable,
-  terms: SearchTerms,
+  words: string[],
+  categoryIds: string[] | null,
   cursor: Cursor,
 ): Promise<RankedProduct[]> {
   const matches: RankedProduct[] = [];
-  const appendMatches = async (tierTerms: SearchTerms, tiers: MatchTier[]) => {
-    const steps = buildSearchSteps(tierTerms, tiers);
+  async function appendMatches(terms: SearchTerm[], tiers: MatchTier[]) {
+    const steps = buildSearchSteps(terms, categoryIds, tiers);
     matches.push(...(await runSearchSteps(database, steps, cursor, pageSize + 1 - matches.length)));
-  };
+  }
 
-  await appendMatches(terms, ['wholeName', 'leadingWords', 'words', 'leadingPrefixes', 'prefixes']);
+  const completions = await findCompletions(database, words);
+  const literalTerms = words.map((word, index) => ({ word, completions: completions[index] ?? null }));
+  await appendMatches(literalTerms, ['wholeName', 'leadingWords', 'words', 'leadingPrefixes', 'prefixes']);
   if (matches.length > pageSize) return matches;
 
-  const correctedTerms = { ...terms, corrections: await findCorrections(database, terms.words) };
+  const corrections = await findCorrections(database, words);
+  const correctedTerms = literalTerms.map((term, index) => ({ ...term, corrections: corrections[index] }));
   await appendMatches(correctedTerms, ['closeSpelling', 'distantSpelling']);
 
   const hasNoFullMatch =
     matches.length === 0 && (cursor === firstPageCursor || getStepTier(cursor.rank) === 'allButOneWord');
-  if (hasNoFullMatch && terms.words.length >= minWordCountForOmission) {
+  if (hasNoFullMatch && words.length >= minWordCountForOmission) {
     await appendMatches(correctedTerms, ['allButOneWord']);
   }
   return matches;

@@ -1,10 +1,16 @@
 import { leafCategories } from '@pilas/core/categories';
-import { createLexemeFormatter, rankBuckets, type LexemeFormatter } from './search-vector.ts';
+import {
+  createLexemeFormatter,
+  rankBuckets,
+  type LexemeFormatter,
+  type RankBucket,
+} from './search-vector.ts';
 import type { Correction, Corrections } from './spelling.ts';
+import { exclude, matchAll, matchAny, type Tsquery } from './tsquery.ts';
 import { listStems, toStem } from './words.ts';
 
 /** How well a product matches, from best to worst. */
-export const matchTiers = [
+const matchTiers = [
   // The words are the whole name, or the whole name and brand.
   'wholeName',
   // Every word matches, and one of them begins the name or the brand: "Leche entera" before "Dulce de leche".
@@ -19,89 +25,125 @@ export const matchTiers = [
 ] as const;
 export type MatchTier = (typeof matchTiers)[number];
 
+export interface SearchTerm {
+  word: string;
+  /** The indexed words that begin with `word` or are its stem, or null if they are too many to list. */
+  completions: string[] | null;
+  /** The tiers before closeSpelling do not need them. */
+  corrections?: Corrections;
+}
+
 /** One query for the products of one tier in one rank bucket. No product matches two steps. */
 export interface SearchStep {
   /** The step's position in the order of results. It is the same in every search. */
   rank: number;
-  tsquery: string;
+  indexQuery: string;
+  /** Checked on the rows that `indexQuery` finds. */
+  rowFilter: string | null;
 }
 
-export interface SearchTerms {
-  words: string[];
-  /** The corrections of each word. The tiers before closeSpelling do not need them. */
-  corrections: Corrections[];
-  /** The leaf categories to search in, or null for all products. */
-  categoryIds: string[] | null;
-}
+/** More words are specific enough without the leading tiers, which cost another pass over the index. */
+const maxTermCountForLeadingTiers = 2;
 
-const categoriesWithStems = leafCategories.map(({ id, name }) => ({ id, stem: listStems(name.es)[0] }));
-
-const joinWithAnd = (operands: string[]) => `(${operands.join('&')})`;
-const joinWithOr = (operands: string[]) => `(${operands.join('|')})`;
+const categoryStems = leafCategories.map(({ id, name }) => ({ id, stem: listStems(name.es)[0] }));
 
 export function getStepTier(rank: number): MatchTier | undefined {
   return matchTiers[Math.floor(rank / rankBuckets.length)];
 }
 
-/** Returns the steps of `tiers` in the order of results. */
-export function buildSearchSteps(terms: SearchTerms, tiers: MatchTier[]): SearchStep[] {
+/** Returns the steps of `tiers` in the order of results. `categoryIds` are leaves, or null for all products. */
+export function buildSearchSteps(
+  terms: SearchTerm[],
+  categoryIds: string[] | null,
+  tiers: MatchTier[],
+): SearchStep[] {
+  // GIN reads every match of a wildcard, so a very short one is cheaper to check on the other terms' rows.
+  const shortTerms = terms.filter(({ word, completions }) => word.length <= 2 && completions === null);
+  const filterTerms = shortTerms.length < terms.length ? shortTerms : [];
+  const indexTerms = terms.filter((term) => !filterTerms.includes(term));
+
   const steps = rankBuckets.flatMap((bucket, bucketIndex) => {
     const lexemes = createLexemeFormatter(bucket.key);
-    const conditions = buildTierConditions(terms, lexemes, bucket.wordCount);
-    const filters = terms.categoryIds ? [joinWithOr(terms.categoryIds.map(lexemes.formatCategory))] : [];
+    const queries = buildTierQueries(terms, indexTerms, bucket);
+    const categoryQueries = categoryIds ? [matchAny(categoryIds.map(lexemes.formatCategory))] : [];
+    const filters = filterTerms.map((term) => matchPrefix(term, lexemes.formatWord));
 
     return tiers.flatMap((tier) => {
-      const tierIndex = matchTiers.indexOf(tier);
-      const { match, exclusions } = conditions[tier];
-      if (exclusions.includes(match)) return [];
-      const tsquery = joinWithAnd([match, ...filters, ...exclusions.map((exclusion) => `!${exclusion}`)]);
-      return { rank: tierIndex * rankBuckets.length + bucketIndex, tsquery };
+      const indexQuery = matchAll([queries[tier], ...categoryQueries]);
+      if (indexQuery === null) return [];
+      const rank = matchTiers.indexOf(tier) * rankBuckets.length + bucketIndex;
+      return { rank, indexQuery, rowFilter: filters.length > 0 ? matchAll(filters) : null };
     });
   });
   return steps.sort((left, right) => left.rank - right.rank);
 }
 
-/** For each tier: what matches it, and the matches of better tiers that it must leave out. */
-function buildTierConditions(
-  { words, corrections }: SearchTerms,
-  { formatWord, formatFirstWord, formatName, formatCategory }: LexemeFormatter,
-  bucketWordCount: number,
-): Record<MatchTier, { match: string; exclusions: string[] }> {
-  const stems = [...new Set(words.map(toStem))];
-  const listPrefixOptions = (word: string, format: (stem: string) => string) =>
-    toStem(word) === word ? [`${format(word)}:*`] : [`${format(word)}:*`, format(toStem(word))];
-  const formatCorrection = (correction: Correction) => joinWithAnd(correction.map(formatWord));
+/** Lists the completions where it can: GIN skips through the matches of a word, but not of a wildcard. */
+function matchPrefix({ word, completions }: SearchTerm, format: (stem: string) => string): Tsquery {
+  return matchAny(completions?.map(format) ?? [`${format(word)}:*`, format(toStem(word))]);
+}
 
-  const prefixOptions = words.map((word) => listPrefixOptions(word, formatWord));
-  const closeOptions = prefixOptions.map((options, index) => [
-    ...options,
-    ...(corrections[index]?.close.map(formatCorrection) ?? []),
-  ]);
-  const distantOptions = words.map((word, index) => [
-    ...(closeOptions[index] ?? []),
-    ...(corrections[index]?.distant.map(formatCorrection) ?? []),
-    ...categoriesWithStems.filter(({ stem }) => stem === toStem(word)).map(({ id }) => formatCategory(id)),
-  ]);
+/** For each level of leniency, what one term matches in addition to the levels before. */
+function buildTermQueries(term: SearchTerm, { formatWord, formatCategory }: LexemeFormatter) {
+  const stem = toStem(term.word);
+  const matchCorrection = (correction: Correction) => matchAll(correction.map(formatWord));
+  const longerWords = term.completions?.filter((completion) => completion !== stem) ?? null;
+  return {
+    word: term.completions && !term.completions.includes(stem) ? null : formatWord(stem),
+    prefix: matchPrefix({ ...term, completions: longerWords }, formatWord),
+    close: matchAny(term.corrections?.close.map(matchCorrection) ?? []),
+    distant: matchAny([
+      ...(term.corrections?.distant.map(matchCorrection) ?? []),
+      ...categoryStems.filter((category) => category.stem === stem).map(({ id }) => formatCategory(id)),
+    ]),
+  };
+}
 
-  const allWords = joinWithAnd(stems.map(formatWord));
-  const wholeName = stems.length === bucketWordCount ? allWords : formatName(stems);
-  const leadingWord = joinWithOr(stems.map(formatFirstWord));
-  const leadingPrefix = joinWithOr(words.flatMap((word) => listPrefixOptions(word, formatFirstWord)));
-  const allPrefixes = joinWithAnd(prefixOptions.map(joinWithOr));
-  const allClose = joinWithAnd(closeOptions.map(joinWithOr));
-  const allDistant = joinWithAnd(distantOptions.map(joinWithOr));
-  const allButOne = joinWithOr(
-    distantOptions.map((_, index) => joinWithAnd(distantOptions.toSpliced(index, 1).map(joinWithOr))),
-  );
+function buildTierQueries(
+  terms: SearchTerm[],
+  indexTerms: SearchTerm[],
+  bucket: RankBucket,
+): Record<MatchTier, Tsquery> {
+  const lexemes = createLexemeFormatter(bucket.key);
+  const stems = [...new Set(terms.map(({ word }) => toStem(word)))];
+  const termQueries = indexTerms.map((term) => buildTermQueries(term, lexemes));
+
+  const allWords = matchAll(terms.map((term) => buildTermQueries(term, lexemes).word));
+  const allPrefixes = matchAll(termQueries.map(({ word, prefix }) => matchAny([word, prefix])));
+  const allClose = matchAll(termQueries.map(({ word, prefix, close }) => matchAny([word, prefix, close])));
+  const distantQueries = termQueries.map((queries) => matchAny(Object.values(queries)));
+  const allDistant = matchAll(distantQueries);
+
+  // A product outside the previous level has one of the lexemes that this level adds. Requiring one changes
+  // no result, but they are mostly rare, so GIN skips the rest; and a level that adds none needs no query.
+  const matchAdded = (level: 'prefix' | 'close' | 'distant') =>
+    matchAny(termQueries.map((queries) => queries[level]));
+  const addedPrefixes =
+    indexTerms.length < terms.length ? allPrefixes : matchAll([allPrefixes, matchAdded('prefix')]);
+
+  const hasLeadingTiers = terms.length <= maxTermCountForLeadingTiers;
+  const leadingWord = hasLeadingTiers ? matchAny(stems.map(lexemes.formatFirstWord)) : null;
+  const leadingPrefix = hasLeadingTiers
+    ? matchAny(indexTerms.map((term) => matchPrefix(term, lexemes.formatFirstWord)))
+    : null;
+
+  const isExactLength = stems.length === bucket.wordCount;
+  const wholeName = isExactLength ? allWords : lexemes.formatName(stems);
+  const partialName = exclude(allWords, [wholeName]);
 
   return {
-    wholeName: { match: wholeName, exclusions: [] },
-    leadingWords: { match: joinWithAnd([allWords, leadingWord]), exclusions: [wholeName] },
-    words: { match: allWords, exclusions: [wholeName, leadingWord] },
-    leadingPrefixes: { match: joinWithAnd([allPrefixes, leadingPrefix]), exclusions: [allWords] },
-    prefixes: { match: allPrefixes, exclusions: [allWords, leadingPrefix] },
-    closeSpelling: { match: allClose, exclusions: [allPrefixes] },
-    distantSpelling: { match: allDistant, exclusions: [allClose] },
-    allButOneWord: { match: allButOne, exclusions: [allDistant] },
+    wholeName: allWords && wholeName,
+    leadingWords: matchAll([partialName, leadingWord]),
+    words: exclude(partialName, [leadingWord]),
+    leadingPrefixes: exclude(matchAll([addedPrefixes, leadingPrefix]), [allWords]),
+    prefixes: exclude(addedPrefixes, [allWords, leadingPrefix]),
+    closeSpelling: exclude(matchAll([allClose, matchAdded('close')]), [allPrefixes]),
+    distantSpelling: exclude(matchAll([allDistant, matchAdded('distant')]), [allClose]),
+    allButOneWord:
+      distantQueries.length > 1
+        ? exclude(matchAny(distantQueries.map((_, index) => matchAll(distantQueries.toSpliced(index, 1)))), [
+            allDistant,
+          ])
+        : null,
   };
 }

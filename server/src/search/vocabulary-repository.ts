@@ -1,8 +1,9 @@
 import type { Queryable } from '../database/pool.ts';
 import type { ProductRecord } from '../products/product-record.ts';
-import { listStems, toPhoneticKey } from './words.ts';
+import { listStems, toPhoneticKey, toStem } from './words.ts';
 
-const maxCompletionCount = 5;
+const maxCompletionCount = 16;
+const maxKeyCompletionCount = 5;
 const maxSimilarWordCount = 3;
 const minSimilarity = 0.35;
 
@@ -15,6 +16,25 @@ export async function addSearchWords(database: Queryable, records: ProductRecord
      SELECT * FROM unnest($1::text[], $2::text[]) ORDER BY 1, 2 ON CONFLICT DO NOTHING`,
     [words.map(toPhoneticKey), words],
   );
+}
+
+/**
+ * Returns, for each of `words`, the indexed words that begin with it or are its stem,
+ * or null if there are more than `maxCompletionCount`.
+ */
+export async function findCompletions(database: Queryable, words: string[]): Promise<(string[] | null)[]> {
+  const { rows } = await database.query<{ completions: string[] }>({
+    name: 'find-completions',
+    text: `SELECT ARRAY(
+             (SELECT word FROM search_words WHERE word >= prefix AND word < prefix || chr(1114111)
+              ORDER BY word LIMIT ${maxCompletionCount + 1})
+             UNION SELECT word FROM search_words WHERE word = stem
+           ) AS completions
+           FROM unnest($1::text[], $2::text[]) WITH ORDINALITY AS term (prefix, stem, position)
+           ORDER BY position`,
+    values: [words, words.map(toStem)],
+  });
+  return rows.map(({ completions }) => (completions.length > maxCompletionCount ? null : completions));
 }
 
 export interface VocabularyEntry {
@@ -36,7 +56,7 @@ export async function findWordsBySound(
            SELECT completion.* FROM unnest($2::text[]) AS prefix, LATERAL (
              SELECT phonetic_key, word FROM search_words
              WHERE phonetic_key > prefix AND phonetic_key < prefix || '~'
-             ORDER BY phonetic_key LIMIT ${maxCompletionCount}
+             ORDER BY phonetic_key LIMIT ${maxKeyCompletionCount}
            ) AS completion
            ORDER BY word`,
     values: [phoneticKeys, keyPrefixes],
