@@ -1,5 +1,5 @@
 import { configure } from '@testing-library/react-native';
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { timeoutManager } from '@tanstack/react-query';
 import { resetFakeCamera } from './fakeCamera';
 
 jest.mock(
@@ -25,13 +25,6 @@ timeoutManager.setTimeoutProvider({
   clearTimeout: (timeout) => clearTimeout(timeout),
   setInterval: (callback, delay) => setInterval(callback, delay).unref(),
   clearInterval: (interval) => clearInterval(interval),
-});
-notifyManager.setNotifyFunction((notify) => {
-  const wasActEnvironment = globalThis.IS_REACT_ACT_ENVIRONMENT;
-  // Query results arrive between a test's awaits, where React would warn about a missing act().
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-  notify();
-  globalThis.IS_REACT_ACT_ENVIRONMENT = wasActEnvironment;
 });
 
 beforeEach(resetFakeCamera);
