@@ -1,3 +1,22 @@
 import type { report as spanish } from '../es/report';
 
-export const report: typeof spanish = {};
+export const report: typeof spanish = {
+  productTitle: 'Report wrong data',
+  question: 'What is wrong?',
+  productReasons: {
+    nutrients: 'The nutrition table',
+    ingredients: 'The ingredients or allergens',
+    identity: 'The name or brand',
+    category: 'The category',
+    photo: 'The photo',
+    other: 'Something else',
+  },
+  note: 'Note (optional)',
+  noteHint: 'A moderator reads it. Do not include personal data.',
+  send: 'Send report',
+  failed: 'We could not send the report. Your text is still here: try again.',
+  limitReached: 'You have sent many reports in a row. Try again later.',
+  thanksTitle: 'Thanks for telling us',
+  thanksMessage: 'A moderator will review your report.',
+  done: 'Done',
+};

@@ -1,1 +1,20 @@
-export const report = {};
+export const report = {
+  productTitle: 'Reportar datos errados',
+  question: '¿Qué está mal?',
+  productReasons: {
+    nutrients: 'La tabla nutricional',
+    ingredients: 'Los ingredientes o alérgenos',
+    identity: 'El nombre o la marca',
+    category: 'La categoría',
+    photo: 'La foto',
+    other: 'Otra cosa',
+  },
+  note: 'Nota (opcional)',
+  noteHint: 'La lee un moderador. No escribas datos personales.',
+  send: 'Enviar reporte',
+  failed: 'No pudimos enviar el reporte. Tu texto sigue aquí: intenta de nuevo.',
+  limitReached: 'Enviaste muchos reportes seguidos. Intenta más tarde.',
+  thanksTitle: 'Gracias por avisarnos',
+  thanksMessage: 'Un moderador va a revisar tu reporte.',
+  done: 'Listo',
+};

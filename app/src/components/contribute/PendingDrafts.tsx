@@ -1,0 +1,3 @@
+export function PendingDrafts() {
+  return null;
+}
