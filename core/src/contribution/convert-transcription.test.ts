@@ -18,6 +18,9 @@ describe('convertTranscription', () => {
     ['fiberG', '-', 'g', 'fiberG', null],
     ['fiberG', null, 'g', 'fiberG', null],
     ['transFatG', '<0,5', 'g', 'transFatG', null],
+    ['sugarsG', '< 0,5', 'g', 'sugarsG', 0],
+    ['salt', '<0,01', 'g', 'sodiumMg', 0],
+    ['sugarsG', '<5', 'g', 'sugarsG', null],
     ['sugarsG', '12', 'kcal', 'sugarsG', null],
   ])('converts %s "%s" %s to %s %s', (nutrient, value, unit, key, expectedAmount) => {
     const { extracted } = convert({ cells: [buildCell(nutrient, value, unit)] });

@@ -1,5 +1,5 @@
 import { findCategory } from '../categories/index.ts';
-import { unknownNutrientAmounts, type NutrientAmounts } from '../nutrients/index.ts';
+import { unknownNutrientAmounts, type NutrientAmounts, type NutrientKey } from '../nutrients/index.ts';
 import { invalidCharacterPattern, type AmountBasis, type PartialDraft, type ServingColumn } from './draft.ts';
 import { convertServingToPer100, convertToStoredUnit, mapNutrients } from './label-units.ts';
 import { parseDecimal } from './parse-decimal.ts';
@@ -12,6 +12,10 @@ export interface Extraction {
   labelBasis: AmountBasis;
   servingColumn: ServingColumn | null;
 }
+
+/** In stored units. No amount of trans fat is negligible, since half a gram can earn its seal. */
+const negligibleAmounts: Partial<Record<NutrientKey, number>> = { energyKcal: 4, transFatG: 0, sodiumMg: 5 };
+const defaultNegligibleAmountG = 0.5;
 
 /** Converts a transcription to per-100 amounts in stored units. A prepared drink is preferred to its powder. */
 export function convertTranscription(transcription: LabelTranscription): Extraction {
@@ -74,7 +78,7 @@ function readColumn(cells: TableCell[], column: TableCell['column']): NutrientAm
   const orderedCells = [...columnCells.filter(isDerived), ...columnCells.filter((cell) => !isDerived(cell))];
   const amounts = { ...unknownNutrientAmounts };
   for (const cell of orderedCells) {
-    const key = cell.nutrient === 'salt' ? 'sodiumMg' : cell.nutrient;
+    const key = getNutrientKey(cell);
     amounts[key] = readCell(cell) ?? amounts[key];
   }
   return Object.values(amounts).some((amount) => amount !== null) ? amounts : null;
@@ -84,7 +88,20 @@ function isDerived({ nutrient, unit }: TableCell): boolean {
   return nutrient === 'salt' || unit === 'kJ';
 }
 
-function readCell({ nutrient, value, unit }: TableCell): number | null {
+/** A bound such as "<0,5 g" is zero when it is negligible, and unknown otherwise. */
+function readCell(cell: TableCell): number | null {
+  const bound = /^\s*<(.*)$/.exec(cell.value ?? '')?.[1];
+  if (bound === undefined) return readAmount(cell);
+  const maxAmount = readAmount({ ...cell, value: bound });
+  const negligibleAmount = negligibleAmounts[getNutrientKey(cell)] ?? defaultNegligibleAmountG;
+  return maxAmount !== null && maxAmount <= negligibleAmount ? 0 : null;
+}
+
+function getNutrientKey({ nutrient }: TableCell): NutrientKey {
+  return nutrient === 'salt' ? 'sodiumMg' : nutrient;
+}
+
+function readAmount({ nutrient, value, unit }: TableCell): number | null {
   const amount = parsePrintedNumber(value, unit);
   if (amount === null) return null;
   if (nutrient !== 'salt') return convertToStoredUnit(nutrient, amount, unit);

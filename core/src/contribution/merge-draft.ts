@@ -103,6 +103,11 @@ function hasDifferentBasis(product: PartialDraft, draft: PartialDraft): boolean 
   return differs && hasAmounts(product);
 }
 
+/** True when both drafts lack `field`, or have values that a submission would not count as a change. */
+export function hasEquivalentValue(first: PartialDraft, second: PartialDraft, field: DraftField): boolean {
+  return isEquivalent(field, getDraftValue(first, field), getDraftValue(second, field));
+}
+
 /** Ignores letter case, spacing and the decimals that the form does not show. */
 function isEquivalent(field: DraftField, first: unknown, second: unknown): boolean {
   if (typeof first === 'string' && typeof second === 'string') {

@@ -6,7 +6,9 @@ export type PhotoRejectionReason = (typeof photoRejectionReasons)[number];
 
 const printedNumberSchema = z
   .string()
-  .describe('The digits and separators exactly as printed, without the unit, such as "2,4" or "1.840".');
+  .describe(
+    'The digits and separators exactly as printed, without the unit, such as "2,4", "1.840" or "<0,5".',
+  );
 
 const tableCellSchema = z.object({
   nutrient: z.enum([...nutrientKeys, 'salt']).describe('The row. The suffix of this key is not the unit.'),

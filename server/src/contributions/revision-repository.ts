@@ -29,7 +29,7 @@ export async function saveRevision(database: Queryable, record: ProductRecord, c
   const current = await findProductRecord(database, record.barcode, { forUpdate: true });
   const [latest] = await listRevisions(database, record.barcode);
   // Imports write no revisions, so their state is recorded before it is first replaced.
-  if (current && !isUnmoderated(current) && !isDeepStrictEqual(current, latest?.record)) {
+  if (current && (!latest || (!isUnmoderated(current) && !isDeepStrictEqual(current, latest.record)))) {
     await insertRevision(database, current, 'catalog');
   }
   await saveProduct(database, record);
@@ -47,6 +47,7 @@ export async function findTrustedRecord(database: Queryable, barcode: string): P
   const current = await findVisibleRecord(database, barcode);
   if (!current || !isUnmoderated(current)) return current;
   const revisions = await listRevisions(database, barcode);
+  if (revisions.length === 0) return current;
   const trusted = revisions.find(({ cause }) => cause !== 'contribution')?.record;
   return trusted && trusted.status !== 'rejected' ? trusted : null;
 }

@@ -7,6 +7,7 @@
 
 :root {
   color-scheme: light dark;
+  scroll-padding-bottom: 80px;
   --background: light-dark(#fdf8f0, #1b1330);
   --surface: light-dark(#ffffff, #241a3d);
   --surface-raised: light-dark(#f3ecf9, #2f2350);

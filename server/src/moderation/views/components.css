@@ -51,7 +51,7 @@ nav a:hover,
   align-items: center;
   justify-content: center;
   padding: 0 22px;
-  border: 1px solid var(--border);
+  border: 1px solid color-mix(in srgb, var(--text) 25%, transparent);
   border-radius: 99px;
   background: var(--surface);
   color: var(--text);
@@ -64,6 +64,7 @@ nav a:hover,
   opacity: 0.75;
 }
 .button.primary {
+  border-color: transparent;
   background: var(--primary-fill);
   color: #ffffff;
 }
@@ -79,17 +80,14 @@ nav a:hover,
 }
 .action-bar {
   position: sticky;
-  bottom: 14px;
+  bottom: 0;
   display: flex;
-  flex-wrap: wrap;
-  justify-content: center;
-  justify-self: center;
+  justify-content: flex-end;
   gap: 8px;
-  padding: 8px;
-  border: 1px solid var(--border);
-  border-radius: 32px;
-  background: var(--surface-raised);
-  box-shadow: 0 8px 24px #1b133040;
+  margin: 0 -20px -20px;
+  padding: 12px 20px;
+  border-top: 1px solid var(--border);
+  background: var(--background);
 }
 
 .chip {
@@ -172,11 +170,12 @@ details p {
 .photos img {
   display: block;
   width: 100%;
-  height: 30vh;
+  height: 28vh;
   object-fit: contain;
 }
 .photos a:nth-child(2) img {
-  height: 58vh;
+  height: auto;
+  max-height: 56vh;
 }
 .photos .chip {
   position: absolute;
@@ -288,4 +287,21 @@ fieldset {
 legend {
   padding: 0;
   font-weight: 600;
+}
+
+@media (width < 500px) {
+  dl:not(.amounts) > div {
+    grid-template-columns: minmax(0, 1fr);
+  }
+  .action-bar > * {
+    flex: 1;
+  }
+  .action-bar .button {
+    width: 100%;
+    padding: 0 10px;
+  }
+  .action-bar > .button {
+    flex: 1;
+    width: auto;
+  }
 }
