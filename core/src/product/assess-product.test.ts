@@ -31,6 +31,16 @@ describe('allergen and trace tags', () => {
     expect(product).toMatchObject({ allergenTags: [], traceTags: ['peanut'] });
   });
 
+  it('keeps a declared allergen that an unmoderated list names only as a trace', () => {
+    const product = buildProduct({
+      ingredientsText: 'Maíz, sal. Puede contener trazas de maní.',
+      hasUnmoderatedIngredients: true,
+      declaredTags: { allergenTags: ['peanut'] },
+    });
+
+    expect(product).toMatchObject({ allergenTags: ['peanut'], traceTags: [] });
+  });
+
   it('lists an ingredient as an allergen only, although it is also named as a trace', () => {
     const product = buildProduct({
       ingredientsText: 'Leche, azúcar. Puede contener leche.',
@@ -54,6 +64,16 @@ describe('additive codes', () => {
     const product = buildProduct({ ingredientsText: 'Agua, azúcar, ácido cítrico', declaredTags });
 
     expect(product.additiveCodes).toEqual(['E330']);
+  });
+
+  it('include the declared tags while the list is unmoderated', () => {
+    const product = buildProduct({
+      ingredientsText: 'Agua, azúcar',
+      hasUnmoderatedIngredients: true,
+      declaredTags,
+    });
+
+    expect(product.additiveCodes).toEqual(['E102']);
   });
 
   it('come from the declared tags without a list', () => {

@@ -34,6 +34,8 @@ export interface ProductFacts {
   isLiquid: boolean;
   nutrients: NutrientAmounts;
   ingredientsText: string | null;
+  /** A list that awaits a moderator adds to the declared tags, and never overrides them. */
+  hasUnmoderatedIngredients?: boolean;
   declaredTags: DeclaredTags;
 }
 
@@ -51,7 +53,7 @@ export function assessProduct(facts: ProductFacts, rules: ScoringRules): Product
   const { declaredTags } = facts;
   const analysis = facts.ingredientsText ? analyzeIngredients(facts.ingredientsText) : null;
   const category = findCategory(facts.categoryId);
-  const additiveCodes = listAdditiveCodes(declaredTags, analysis);
+  const additiveCodes = listAdditiveCodes(facts, analysis);
   const nutrients = {
     ...fillImpliedZeros(facts.nutrients),
     hasSweeteners: detectSweeteners(declaredTags, analysis, additiveCodes),
@@ -67,15 +69,20 @@ export function assessProduct(facts: ProductFacts, rules: ScoringRules): Product
   return {
     nutrients,
     additiveCodes,
-    ...mergeAllergens(declaredTags, analysis),
+    ...mergeAllergens(facts, analysis),
     ...computeScore(scoreInput, rules),
   };
 }
 
-function listAdditiveCodes(declaredTags: DeclaredTags, analysis: IngredientAnalysis | null): string[] {
+function listAdditiveCodes(
+  { declaredTags, hasUnmoderatedIngredients }: ProductFacts,
+  analysis: IngredientAnalysis | null,
+): string[] {
   const foundCodes = analysis?.additives.map(({ code }) => code) ?? [];
   return removeRedundantCodes(
-    analysis?.isUsable ? foundCodes : [...foundCodes, ...declaredTags.additiveCodes],
+    analysis?.isUsable && !hasUnmoderatedIngredients
+      ? foundCodes
+      : [...foundCodes, ...declaredTags.additiveCodes],
   );
 }
 
@@ -90,14 +97,18 @@ function detectSweeteners(
 }
 
 /** Unites the declared tags with the findings. An allergen that the text names only as a trace is a trace. */
-function mergeAllergens(declaredTags: DeclaredTags, analysis: IngredientAnalysis | null) {
+function mergeAllergens(
+  { declaredTags, hasUnmoderatedIngredients }: ProductFacts,
+  analysis: IngredientAnalysis | null,
+) {
   const foundAllergens = new Set(analysis?.allergens.map(({ allergen }) => allergen));
   const foundTraces = new Set(analysis?.traces.map(({ allergen }) => allergen));
 
   const allergenTags = allergens.filter(
     (allergen) =>
       foundAllergens.has(allergen) ||
-      (declaredTags.allergenTags.includes(allergen) && !foundTraces.has(allergen)),
+      (declaredTags.allergenTags.includes(allergen) &&
+        (hasUnmoderatedIngredients || !foundTraces.has(allergen))),
   );
   const traceTags = allergens.filter(
     (allergen) =>
