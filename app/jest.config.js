@@ -4,6 +4,8 @@ const projects = ['ios', 'android'].map((platform) => ({
   testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
   resolver: 'react-native-worklets/jest/resolver',
   setupFiles: ['react-native-gesture-handler/jestSetup'],
+  // React's scheduler stalls for the rest of the file if one of its tasks is left in a fake queue.
+  fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] },
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
 }));
 

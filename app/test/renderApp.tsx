@@ -1,4 +1,4 @@
-import { act, cleanup, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, cleanupAsync, fireEvent, renderAsync, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { App } from '../App';
 import { createTestContext } from './createTestContext';
@@ -12,10 +12,10 @@ export async function renderApp(options = {}) {
 
 /** Mounts the app on existing services. Calling it again is a restart that keeps the database. */
 export async function launchApp(services) {
-  cleanup();
+  await cleanupAsync();
   AppState.currentState = 'active';
   AppState.addEventListener = jest.fn(addAppStateListener);
-  render(<App services={services} />);
+  await renderAsync(<App services={services} />);
   await screen.findAllByRole('heading');
 }
 

@@ -1,5 +1,5 @@
-import { configure } from '@testing-library/react-native';
-import { timeoutManager } from '@tanstack/react-query';
+import { cleanupAsync, configure } from '@testing-library/react-native';
+import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { resetFakeCamera } from './fakeCamera';
 
 jest.mock(
@@ -27,5 +27,11 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (interval) => clearInterval(interval),
 });
 
+// Query results then arrive inside the act() call that caused them, not in a later timer.
+notifyManager.setScheduler(queueMicrotask);
+
 beforeEach(resetFakeCamera);
-afterEach(() => jest.useRealTimers());
+afterEach(async () => {
+  await cleanupAsync();
+  jest.useRealTimers();
+});
