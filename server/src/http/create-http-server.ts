@@ -38,6 +38,9 @@ const requestTimeoutMs = 120_000;
 /** A smaller response takes at most three TCP segments, so compressing it would save no round trip. */
 const minCompressedBytes = 4096;
 
+/** Covers a page of products, which takes less time to compress than to pipe through a stream. */
+const maxSyncCompressedBytes = 64 * 1024;
+
 /** Creates a server with everything that all routes share, and with /openapi.json as its only route. */
 export async function createHttpServer(
   config: Pick<Config, 'rateLimitPerMinute' | 'trustProxy'>,
@@ -67,6 +70,7 @@ export async function createHttpServer(
   await server.register(compress, {
     encodings: ['gzip'],
     threshold: minCompressedBytes,
+    syncThreshold: maxSyncCompressedBytes,
     globalDecompression: false,
   });
   await server.register(swagger, {

@@ -1,6 +1,6 @@
-import { maxAlternativeCount, type Product } from '@pilas/core/api';
+import { maxAlternativeCount } from '@pilas/core/api';
 import type { Queryable } from '../database/pool.ts';
-import { productSelectList, toProduct, type ProductRow } from './product-record.ts';
+import { productJsonSql, type ProductJson } from './product-record.ts';
 
 const minScoreGain = 10;
 
@@ -12,13 +12,13 @@ export async function findAlternatives(
   database: Queryable,
   barcode: string,
   maxCount: number,
-): Promise<Product[] | null> {
+): Promise<ProductJson[] | null> {
   // With a literal LIMIT, PostgreSQL reuses one plan; with a parameter, it plans every execution.
   const limit = Math.min(Math.trunc(maxCount), maxAlternativeCount);
-  const { rows } = await database.query<ProductRow | { barcode: null }>({
+  const { rows } = await database.query<{ json: ProductJson | null }>({
     name: `find-alternatives-${limit}`,
-    text: `SELECT alternative.* FROM products AS scanned LEFT JOIN LATERAL (
-             SELECT ${productSelectList} FROM products
+    text: `SELECT alternative.json FROM products AS scanned LEFT JOIN LATERAL (
+             SELECT ${productJsonSql} AS json FROM products
              WHERE category_id = scanned.category_id AND status = 'published'
                AND score_rank <= 100 - scanned.score - ${minScoreGain}
              ORDER BY score_rank, barcode LIMIT ${limit}
@@ -27,5 +27,5 @@ export async function findAlternatives(
     values: [barcode],
   });
   if (rows.length === 0) return null;
-  return rows.filter((row) => row.barcode !== null).map(toProduct);
+  return rows.flatMap(({ json }) => json ?? []);
 }

@@ -59,20 +59,21 @@ function selectField(field: keyof ProductRecord): string {
 /** The select list whose rows are `ProductRecord`s. */
 export const recordSelectList = recordFields.map(selectField).join(', ');
 
-/** The select list whose rows are `ProductRow`s. */
-export const productSelectList = [
+/** The select list of the fields of `Product` that are not in the assessment. */
+export const labelSelectList = [
   ...recordFields.filter((field) => field !== 'nutrients' && field !== 'declaredTags').map(selectField),
   `${selectTimestamp('created_at')} AS "createdAt"`,
   `${selectTimestamp('updated_at')} AS "updatedAt"`,
-  'assessment',
 ].join(', ');
 
-type Assessment = ReturnType<typeof assessProduct>;
-export type ProductRow = Omit<Product, keyof Assessment> & { assessment: Assessment };
+/** A serialized `Product`. The routes send it as it is, since parsing and serializing it would dominate their time. */
+export type ProductJson = string;
 
-export function toProduct({ assessment, ...fields }: ProductRow): Product {
-  return Object.assign(fields, assessment);
-}
+/** The SQL expression for the `ProductJson` of a row: its two JSON objects, joined at their braces. */
+export const productJsonSql = `(
+  SELECT left(row_to_json(label)::text, -1) || ',' || substr(assessment::text, 2)
+  FROM (SELECT ${labelSelectList}) AS label
+)`;
 
 /** Assesses `record` and returns the values of `derivedColumns`. */
 export function deriveColumnValues(record: ProductRecord, rules: ScoringRules) {

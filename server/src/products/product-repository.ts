@@ -4,13 +4,12 @@ import { getCurrentScoringRules } from '../reference-data/scoring-rules-reposito
 import { addSearchWords } from '../search/vocabulary-repository.ts';
 import {
   derivedColumns,
-  productSelectList,
+  productJsonSql,
   recordColumns,
   recordSelectList,
   toColumnValues,
-  toProduct,
   type ProductRecord,
-  type ProductRow,
+  type ProductJson,
 } from './product-record.ts';
 
 export type { ProductRecord };
@@ -41,13 +40,18 @@ const incomingSql = 'incoming AS (SELECT * FROM json_populate_recordset(NULL::pr
 const isImportableSql = `(products.source = 'curated' AND products.moderated_at IS NULL AND products.status = 'published')`;
 
 /** Returns the product that the API shows, or null if it is unknown or rejected. */
-export async function findProduct(database: Queryable, barcode: string): Promise<Product | null> {
-  const { rows } = await database.query<ProductRow>({
+export async function findProductJson(database: Queryable, barcode: string): Promise<ProductJson | null> {
+  const { rows } = await database.query<{ json: ProductJson }>({
     name: 'find-product',
-    text: `SELECT ${productSelectList} FROM products WHERE barcode = $1 AND status <> 'rejected'`,
+    text: `SELECT ${productJsonSql} AS json FROM products WHERE barcode = $1 AND status <> 'rejected'`,
     values: [barcode],
   });
-  return rows[0] ? toProduct(rows[0]) : null;
+  return rows[0]?.json ?? null;
+}
+
+export async function findProduct(database: Queryable, barcode: string): Promise<Product | null> {
+  const json = await findProductJson(database, barcode);
+  return json === null ? null : (JSON.parse(json) as Product);
 }
 
 /** Returns the stored facts, also of a rejected product. `forUpdate` locks the row until the transaction ends. */
@@ -67,12 +71,12 @@ export async function findProductRecord(
 export async function saveProduct(database: Queryable, record: ProductRecord): Promise<Product> {
   const rules = await getCurrentScoringRules(database);
   await addSearchWords(database, [record]);
-  const { rows } = await database.query<ProductRow>(
-    `WITH ${incomingSql} ${upsertSql} RETURNING ${productSelectList}`,
+  const { rows } = await database.query<{ json: ProductJson }>(
+    `WITH ${incomingSql} ${upsertSql} RETURNING ${productJsonSql} AS json`,
     [JSON.stringify([toColumnValues(record, rules)])],
   );
   if (!rows[0]) throw new Error('The product upsert returned no row');
-  return toProduct(rows[0]);
+  return JSON.parse(rows[0].json) as Product;
 }
 
 /** Sets the status to rejected, which removes the product from the API. Returns false if it is unknown. */

@@ -8,13 +8,10 @@ import {
 import { z } from 'zod';
 import type { Queryable } from '../database/pool.ts';
 import type { HttpServer } from '../http/create-http-server.ts';
-import { errorResponses } from '../http/errors.ts';
 import { HttpError } from '../http/http-error.ts';
+import { documentResponses, sendJson } from '../http/serialized-json.ts';
 import { findAlternatives } from './alternatives-repository.ts';
-import { findProduct } from './product-repository.ts';
-
-/** Stored products come from one typed write path, so their response schema documents and does not validate. */
-export const storedProductOptions = { serializerCompiler: () => JSON.stringify };
+import { findProductJson } from './product-repository.ts';
 
 const paramsSchema = z.object({ barcode: barcodeSchema });
 
@@ -30,29 +27,31 @@ export function registerProductRoutes(server: HttpServer, database: Queryable): 
   server.get(
     '/products/:barcode',
     {
-      ...storedProductOptions,
       schema: {
         summary: 'Look up a product',
         params: paramsSchema,
-        response: { 200: productSchema, ...errorResponses },
+        response: documentResponses(productSchema),
       },
     },
-    async ({ params }) => (await findProduct(database, params.barcode)) ?? throwProductNotFound(),
+    async ({ params }, reply) => {
+      const json = (await findProductJson(database, params.barcode)) ?? throwProductNotFound();
+      return sendJson(reply, json);
+    },
   );
 
   server.get(
     '/products/:barcode/alternatives',
     {
-      ...storedProductOptions,
       schema: {
         summary: 'List better products of the same category',
         params: paramsSchema,
         querystring: alternativesQuerySchema,
-        response: { 200: alternativesResponseSchema, ...errorResponses },
+        response: documentResponses(alternativesResponseSchema),
       },
     },
-    async ({ params, query }) => ({
-      items: (await findAlternatives(database, params.barcode, query.limit)) ?? throwProductNotFound(),
-    }),
+    async ({ params, query }, reply) => {
+      const items = (await findAlternatives(database, params.barcode, query.limit)) ?? throwProductNotFound();
+      return sendJson(reply, `{"items":[${items.join(',')}]}`);
+    },
   );
 }

@@ -1,5 +1,5 @@
-import type { Product, SearchResponse } from '@pilas/core/api';
 import { z } from 'zod';
+import type { ProductJson } from '../products/product-record.ts';
 
 export const pageSize = 20;
 
@@ -9,9 +9,8 @@ export interface Cursor {
   barcode: string;
 }
 
-export interface RankedProduct {
-  rank: number;
-  product: Product;
+export interface RankedProduct extends Cursor {
+  json: ProductJson;
 }
 
 export const firstPageCursor: Cursor = { rank: 0, barcode: '' };
@@ -24,11 +23,10 @@ export const cursorSchema = z
     return { rank: Number(rank), barcode };
   });
 
-/** Builds a page from up to `pageSize` + 1 results. The extra one shows that another page exists. */
-export function buildPage(results: RankedProduct[]): SearchResponse {
+/** Serializes a `SearchResponse` from up to `pageSize` + 1 results. The extra one shows that another page exists. */
+export function serializePage(results: RankedProduct[]): string {
   const lastResult = results.length > pageSize ? results[pageSize - 1] : undefined;
-  return {
-    items: results.slice(0, pageSize).map(({ product }) => product),
-    nextCursor: lastResult ? `${lastResult.rank}-${lastResult.product.barcode}` : null,
-  };
+  const nextCursor = lastResult ? `${lastResult.rank}-${lastResult.barcode}` : null;
+  const items = results.slice(0, pageSize).map(({ json }) => json);
+  return `{"items":[${items.join(',')}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }

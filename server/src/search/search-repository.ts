@@ -1,5 +1,5 @@
 import type { Queryable } from '../database/pool.ts';
-import { productSelectList, toProduct, type ProductRow } from '../products/product-record.ts';
+import { productJsonSql } from '../products/product-record.ts';
 import type { Cursor, RankedProduct } from './cursor.ts';
 import type { SearchStep } from './search-steps.ts';
 
@@ -12,9 +12,9 @@ export async function runSearchSteps(
 ): Promise<RankedProduct[]> {
   const remainingSteps = steps.filter(({ rank }) => rank >= cursor.rank);
   if (remainingSteps.length === 0) return [];
-  const { rows } = await database.query<ProductRow & { rank: number }>({
+  const { rows } = await database.query<RankedProduct>({
     name: 'run-search-steps',
-    text: `SELECT ($5::integer[])[query_index + 1] AS rank, ${productSelectList}
+    text: `SELECT ($5::integer[])[query_index + 1] AS rank, barcode, ${productJsonSql} AS json
            FROM search_products($1, $2, $3, $4) JOIN products ON barcode = matched_barcode COLLATE "C"
            ORDER BY query_index, barcode`,
     values: [
@@ -25,7 +25,7 @@ export async function runSearchSteps(
       remainingSteps.map(({ rank }) => rank),
     ],
   });
-  return rows.map(toRankedProduct);
+  return rows;
 }
 
 /** Returns the first `maxCount` products of `categoryIds` after `cursor`, best score first. */
@@ -35,9 +35,9 @@ export async function listCategoryProducts(
   cursor: Cursor,
   maxCount: number,
 ): Promise<RankedProduct[]> {
-  const { rows } = await database.query<ProductRow & { rank: number }>({
+  const { rows } = await database.query<RankedProduct>({
     name: 'list-category-products',
-    text: `SELECT rank, ${productSelectList} FROM (
+    text: `SELECT rank, barcode, ${productJsonSql} AS json FROM (
              SELECT leaf_page.* FROM unnest($1::text[]) AS leaf_id, LATERAL (
                SELECT score_rank AS rank, barcode FROM products
                WHERE category_id = leaf_id AND status = 'published' AND (score_rank, barcode) > ($2, $3)
@@ -48,9 +48,5 @@ export async function listCategoryProducts(
            ORDER BY rank, barcode`,
     values: [categoryIds, cursor.rank, cursor.barcode, maxCount],
   });
-  return rows.map(toRankedProduct);
-}
-
-function toRankedProduct({ rank, ...row }: ProductRow & { rank: number }): RankedProduct {
-  return { rank, product: toProduct(row) };
+  return rows;
 }

@@ -3,9 +3,8 @@ import { findCategory } from '@pilas/core/categories';
 import { z } from 'zod';
 import type { Queryable } from '../database/pool.ts';
 import type { HttpServer } from '../http/create-http-server.ts';
-import { errorResponses } from '../http/errors.ts';
-import { storedProductOptions } from '../products/product-routes.ts';
-import { cursorSchema } from './cursor.ts';
+import { documentResponses, sendJson } from '../http/serialized-json.ts';
+import { cursorSchema, serializePage } from './cursor.ts';
 import { searchProducts } from './search-service.ts';
 
 /** An empty parameter counts as absent. */
@@ -22,13 +21,12 @@ export function registerSearchRoute(server: HttpServer, database: Queryable): vo
   server.get(
     '/products',
     {
-      ...storedProductOptions,
       schema: {
         summary: 'Search by name or brand, or list a category',
         querystring: querySchema,
-        response: { 200: searchResponseSchema, ...errorResponses },
+        response: documentResponses(searchResponseSchema),
       },
     },
-    ({ query }) => searchProducts(database, query),
+    async ({ query }, reply) => sendJson(reply, serializePage(await searchProducts(database, query))),
   );
 }

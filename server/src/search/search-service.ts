@@ -1,7 +1,6 @@
-import type { SearchResponse } from '@pilas/core/api';
 import { leafCategories } from '@pilas/core/categories';
 import type { Queryable } from '../database/pool.ts';
-import { buildPage, firstPageCursor, pageSize, type Cursor, type RankedProduct } from './cursor.ts';
+import { firstPageCursor, pageSize, type Cursor, type RankedProduct } from './cursor.ts';
 import { listCategoryProducts, runSearchSteps } from './search-repository.ts';
 import { buildSearchSteps, getStepTier, type MatchTier, type SearchTerm } from './search-steps.ts';
 import { findCorrections } from './spelling.ts';
@@ -21,18 +20,21 @@ const maxQueryWordCount = 8;
 /** With fewer words, a product that lacks one of them is too far from the request. */
 const minWordCountForOmission = 3;
 
-/** Searches by name and brand. Without text it lists the category, and without either it returns nothing. */
+/**
+ * Returns up to `pageSize` + 1 matches by name and brand.
+ * Without text it lists the category, and without either it returns nothing.
+ */
 export async function searchProducts(
   database: Queryable,
   { q = '', categoryId, cursor = firstPageCursor }: SearchRequest,
-): Promise<SearchResponse> {
+): Promise<RankedProduct[]> {
   const categoryIds = categoryId ? listLeafIds(categoryId) : null;
   if (categoryIds && q.trim() === '') {
-    return buildPage(await listCategoryProducts(database, categoryIds, cursor, pageSize + 1));
+    return listCategoryProducts(database, categoryIds, cursor, pageSize + 1);
   }
   const words = splitWords(q).slice(0, maxQueryWordCount);
-  if (words.length === 0) return buildPage([]);
-  return buildPage(await findMatches(database, words, categoryIds, cursor));
+  if (words.length === 0) return [];
+  return findMatches(database, words, categoryIds, cursor);
 }
 
 function listLeafIds(categoryId: string): string[] {
