@@ -26,7 +26,7 @@ import {
 import { listSubmissions } from './moderation-repository.ts';
 import { moderationPath, redirectTo, renderPage } from './render.ts';
 
-const params = z.object({ id: z.uuid() });
+const params = z.object({ id: z.uuid().toLowerCase() });
 
 function getQueuePath({ hasPendingCorrection }: Contribution): string {
   return hasPendingCorrection ? '/queue/corrections' : '/queue/products';
