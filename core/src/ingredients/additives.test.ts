@@ -65,6 +65,8 @@ describe('substances that are additives only in context', () => {
   testCases([
     ['colorantes naturales (cúrcuma y achiote)', 'E100 E160b'],
     ['caramelo (colorante)', 'E150'],
+    ['antioxidante (vitamina C)', 'E300'],
+    ['agua, carbonato de calcio, sal, vitamina D', ''],
     ['colorante (carmín), cúrcuma', 'E120'],
     ['colorante: carmín, sal, caramelo', 'E120'],
     ['harina de trigo (niacina, riboflavina)', ''],

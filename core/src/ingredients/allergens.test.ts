@@ -48,6 +48,9 @@ describe('names that depend on their source', () => {
     ['yogur de coco', 'milk'],
     ['leche de almendras', 'treeNuts'],
     ['pasta de tomate', ''],
+    ['Tomate, sal. Ideal para pastas y pan.', ''],
+    ['Tomate. Lote 4 queso y pan', 'milk'],
+    ['fresa, ácido ascórbico para conservar el color, crema', 'milk'],
     ['ácido láctico, lactato de sodio, maltodextrina, maltitol, lechuga', ''],
     ['caramelo de sulfito amónico', ''],
   ]);
@@ -77,6 +80,8 @@ describe('precautionary statements', () => {
     ['Arroz. Elaborado en una planta que procesa maní, soya y huevo.', '~peanut ~soy ~egg'],
     ['Arroz. Fabricado en equipos donde se procesan productos que contienen leche.', '~milk'],
     ['Arroz. Contiene trazas de soya.', '~soy'],
+    ['Arroz. Puede contener frutos secos. (almendras, maní)', '~treeNuts ~peanut'],
+    ['Arroz. Puede contener soya, nuevo y leche', '~soy ~egg ~milk'],
     ['Rice. Made in a facility that also processes peanuts.', '~peanut'],
     ['Arroz. Puede contener cereales (contiene gluten) y soya.', '~gluten ~soy'],
     ['Puede contener maní. Leche, cacao.', 'milk ~peanut'],

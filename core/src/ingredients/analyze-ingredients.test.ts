@@ -21,6 +21,7 @@ describe('isUsable', () => {
     ['Chinese', '小麦粉, 白砂糖, 植物油, sal'],
     ['OCR noise', 'hrn d trg, zcr, sal, xq7 lkj, mmnt'],
     ['advertising', 'El mejor sabor del campo con fruta para toda tu familia'],
+    ['a list without its beginning', 'de soya, sal, azúcar'],
     ['a product name', 'Galletas'],
     ['a nutrition table', 'Información nutricional: grasa total 5 g, azúcares 3 g, proteína 2 g'],
     ['an allergen statement alone', 'Contiene leche.'],
@@ -66,6 +67,7 @@ describe('isSinglePlainFood', () => {
     'Arándanos endulzados',
     'Leche sabor a fresa',
     'Leche, plustex',
+    'Soya. Contiene gluten.',
     'Aceite de soya, TBHQ',
   ])('is false for %j', (text) => {
     expect(analyzeIngredients(text).isSinglePlainFood).toBe(false);

@@ -21,10 +21,15 @@ export function assessList(items: Item[]): ListAssessment {
 
   const recognizedShare = ingredientItems.length / (ingredientItems.length + unrecognizedCount);
   const namesIngredient = ingredientItems.some((phrases) => phrases.some(isSubstance));
+  // A text that begins with "de" has lost its beginning.
+  const isTruncated = items[0]?.phrases[0]?.term.entryName === 'de';
   const isUsable =
-    namesIngredient && !isProductName(ingredientItems) && recognizedShare >= minRecognizedShare;
+    namesIngredient &&
+    !isTruncated &&
+    !isProductName(ingredientItems) &&
+    recognizedShare >= minRecognizedShare;
   const hasOneItem = ingredientItems.length === 1 && unrecognizedCount === 0;
-  return { isUsable, isSinglePlainFood: isUsable && hasOneItem && isPlainFood(itemPhrases.flat()) };
+  return { isUsable, isSinglePlainFood: isUsable && hasOneItem && isPlainFood(items, itemPhrases.flat()) };
 }
 
 /**
@@ -82,9 +87,18 @@ function classifyItem(phrases: Phrase[]): ItemClass {
   return unrecognizedCount > 0 ? 'unrecognized' : 'neutral';
 }
 
-function isPlainFood(phrases: Phrase[]): boolean {
-  const ingredients = phrases.filter(isIngredient);
+function isPlainFood(items: Item[], listedPhrases: Phrase[]): boolean {
+  const ingredients = listedPhrases.filter(isIngredient);
   const foods = new Set(ingredients.filter(({ term }) => term.kind === 'food').map(({ term }) => term));
   const arePlain = ingredients.every((phrase) => hasKind(phrase, ['food', 'form']));
-  return arePlain && foods.size <= 1 && !phrases.some(({ term }) => term.kind === 'unknown');
+  const hasUnknownWord = listedPhrases.some(({ term }) => term.kind === 'unknown');
+  // "Soya. Contiene gluten." proves that the product has another ingredient.
+  const ownAllergens = ingredients.flatMap(({ term }) => term.allergens ?? []);
+  const declaresOtherAllergen = items
+    .flatMap(({ phrases }) => phrases)
+    .some(
+      ({ statement, term }) =>
+        statement === 'contains' && term.allergens?.some((id) => !ownAllergens.includes(id)),
+    );
+  return arePlain && foods.size <= 1 && !hasUnknownWord && !declaresOtherAllergen;
 }

@@ -1,4 +1,4 @@
-import { hasKind, type Phrase, type Statement } from './term.ts';
+import { hasKind, isIngredient, type Phrase, type Statement } from './term.ts';
 
 /**
  * Assigns each phrase to the statement that the last marker opened. A statement ends with its
@@ -7,6 +7,7 @@ import { hasKind, type Phrase, type Statement } from './term.ts';
 export function markStatements(phrases: Phrase[]): void {
   let statement: Statement = 'ingredients';
   let outerStatements: Statement[] = [];
+  let sentenceHasIngredient = false;
   phrases.forEach((phrase, index) => {
     if (phrase.statement !== 'ingredients') return;
     const { kind } = phrase.term;
@@ -17,6 +18,7 @@ export function markStatements(phrases: Phrase[]): void {
     } else if (kind === 'period' || kind === 'listHeader') {
       statement = 'ingredients';
       outerStatements = [];
+      sentenceHasIngredient = false;
     } else if (kind === 'traceMarker') {
       statement = 'traces';
     } else if (kind === 'containsMarker') {
@@ -27,9 +29,17 @@ export function markStatements(phrases: Phrase[]): void {
       if (statement !== 'traces' || hasKind(phrases[index - 1], ['comma'])) statement = 'notice';
     } else if (statement === 'traces' && resumesIngredientList(phrase, phrases[index - 1])) {
       statement = 'ingredients';
+    } else if (statement === 'notice' && sentenceHasIngredient && startsItem(phrase, phrases[index - 1])) {
+      // The marker was a remark inside the list: "ácido ascórbico para conservar el color, crema".
+      statement = 'ingredients';
     }
+    sentenceHasIngredient ||= statement === 'ingredients' && isIngredient(phrase);
     phrase.statement = statement;
   });
+}
+
+function startsItem(phrase: Phrase, previousPhrase: Phrase | undefined): boolean {
+  return isIngredient(phrase) && hasKind(previousPhrase, ['comma']);
 }
 
 /** No label warns of traces of salt or sugar, so such an item shows that the list has resumed. */

@@ -115,11 +115,9 @@ function selectMatch(current: PhraseMatch | undefined, candidate: PhraseMatch | 
   if (!current || !candidate) return current ?? candidate;
   if (candidate.endIndex !== current.endIndex)
     return candidate.endIndex > current.endIndex ? candidate : current;
-  return rankTerm(candidate.term) > rankTerm(current.term) ? candidate : current;
+  return hasFinding(candidate.term) && !hasFinding(current.term) ? candidate : current;
 }
 
-function rankTerm({ isAllergenName, additiveCode, allergens }: Term): number {
-  if (isAllergenName) return 3;
-  if (additiveCode) return 2;
-  return allergens ? 1 : 0;
+function hasFinding({ additiveCode, allergens }: Term): boolean {
+  return additiveCode !== undefined || allergens !== undefined;
 }

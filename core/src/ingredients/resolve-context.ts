@@ -1,7 +1,7 @@
 import type { Item } from './group-items.ts';
 import { hasKind, isIngredient, type Phrase, type Term } from './term.ts';
 import type { Allergen } from './types.ts';
-import { fortificantCodes } from './vocabulary/nutrients.ts';
+import { fortificantCodes, usualFortificantCodes } from './vocabulary/nutrients.ts';
 
 const nutrientTerm: Term = { kind: 'nutrient' };
 
@@ -24,14 +24,17 @@ interface ItemContext {
   annotation: ItemSummary | undefined;
   previous: ItemSummary | undefined;
   next: ItemSummary | undefined;
+  isListFortified: boolean;
 }
 
 /** Replaces each term whose meaning depends on its neighbors. */
 export function resolveContext(items: Item[]): void {
   const summaries = new Map<Item | undefined, ItemSummary>(items.map((item) => [item, summarizeItem(item)]));
+  const isListFortified = [...summaries.values()].some(({ namesNutrient }) => namesNutrient);
   items.forEach((item, index) => {
     const own = summaries.get(item);
-    if (!own || !item.phrases.some(dependsOnContext)) return;
+    const dependentPhrases = item.phrases.filter(dependsOnContext);
+    if (!own || dependentPhrases.length === 0) return;
     const child = summaries.get(item.children[0]);
     const context = {
       own,
@@ -40,8 +43,9 @@ export function resolveContext(items: Item[]): void {
       annotation: item.children.length === 1 ? child : undefined,
       previous: summaries.get(items[index - 1]),
       next: summaries.get(items[index + 1]),
+      isListFortified,
     };
-    for (const phrase of item.phrases) phrase.term = resolveTerm(phrase, context);
+    for (const phrase of dependentPhrases) phrase.term = resolveTerm(phrase, context);
   });
 }
 
@@ -81,9 +85,11 @@ function resolveTerm({ term, statement }: Phrase, context: ItemContext): Term {
     // Some labels call sugar an "edulcorante". A real sweetener beside it is found by its own name.
     return [own, parent, child].some((summary) => summary?.namesSugar) ? { kind: 'additiveClass' } : term;
   }
-  if (term.needsColorClass) {
-    const isColor = [own, parent, annotation].some((summary) => summary?.namesColorClass);
-    return isColor
+  if (term.requiredClass) {
+    const hasClass = [own, parent, annotation].some((summary) =>
+      term.requiredClass === 'color' ? summary?.namesColorClass : summary?.namesClass,
+    );
+    return hasClass
       ? { kind: 'additive', additiveCode: term.additiveCode }
       : { ...term, additiveCode: undefined };
   }
@@ -94,13 +100,15 @@ function resolveTerm({ term, statement }: Phrase, context: ItemContext): Term {
   // A notice names dishes as serving suggestions: "ideal para pastas y pan".
   const isSuggestion = statement === 'notice' && term.kind === 'processed';
   if (namesOtherSource || isSuggestion) return { ...term, allergens: undefined, animal: undefined };
-  if (!term.hasAllergenFreeVariant && !term.isGeneric) return term;
+
   return { ...term, allergens: term.allergens?.filter((allergen) => !deniedAllergens.includes(allergen)) };
 }
 
 /** An additive that is also a vitamin or mineral fortifies when it stands among nutrients and has no class. */
-function isFortificant(code: string, { own, parent, annotation, previous, next }: ItemContext): boolean {
+function isFortificant(code: string, context: ItemContext): boolean {
+  const { own, parent, annotation, previous, next, isListFortified } = context;
   if (!fortificantCodes.has(code)) return false;
   if ([own, parent, annotation].some((summary) => summary?.namesClass)) return false;
+  if (isListFortified && usualFortificantCodes.has(code)) return true;
   return [own, parent, previous, next].some((summary) => summary?.namesNutrient);
 }

@@ -39,6 +39,8 @@ export function listCorrections(token: Token, index: SpellingIndex): KnownWord[]
     ...new Set(candidates.filter((word) => isWithinEditDistance(spelling, word.spelling, maxEditCount))),
   ];
   const corrections = listWithinDistance(1);
+  // A lost letter is the most frequent error, so longer words come first.
+  corrections.sort((left, right) => right.spelling.length - left.spelling.length);
   if (corrections.length > 0 || spelling.length < minDoubleTypoLength) return corrections;
   return listWithinDistance(2).filter((word) => word.spelling.length >= minDoubleTypoLength);
 }

@@ -52,8 +52,8 @@ export interface Term {
   animal?: 'product' | 'flesh';
   adds?: readonly ('salt' | 'sugar' | 'fat' | 'sweetener')[];
   additiveCode?: string;
-  /** `additiveCode` applies only under a color class: "colorante caramelo", but not "caramelo". */
-  needsColorClass?: boolean;
+  /** `additiveCode` applies only under such a class: "colorante caramelo", but not "caramelo". */
+  requiredClass?: 'color' | 'any';
   isColorClass?: boolean;
   /** `allergens` and `animal` apply only when no source is named: "harina", but not "harina de arroz". */
   isGeneric?: boolean;

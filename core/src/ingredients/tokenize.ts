@@ -58,8 +58,8 @@ export function tokenize(text: string): Token[] {
 
 function getPunctuationKey(text: string, { start, end }: TextSpan, hasCommas: boolean): string | undefined {
   const key = punctuationKeys.get(text.slice(start, end));
-  // OCR often reads a comma as a period, which a lowercase letter then follows.
-  if (key === '.' && /^ ?[a-zà-ÿ]/.test(text.slice(end, end + 2))) return ',';
+  // OCR often reads a comma as a period, which a lowercase letter or a bracket then follows.
+  if (key === '.' && /^ ?[a-zà-ÿ(]/.test(text.slice(end, end + 2))) return ',';
   if (key) return key;
 
   // A line break or a dash separates items only in a list without commas, and not next to "de".

@@ -25,7 +25,7 @@ export const additiveTraits: Record<string, Partial<Term>> = {
 };
 
 function describeColorSource(kind: Term['kind'], additiveCode: string, phrases: string): VocabularyGroup {
-  return { kind, additiveCode, phrases, needsColorClass: true };
+  return { kind, additiveCode, phrases, requiredClass: 'color' };
 }
 
 export const additiveTerms: VocabularyGroup[] = [
@@ -59,7 +59,7 @@ export const additiveTerms: VocabularyGroup[] = [
   {
     // Each resembles the name of an additive, and is not one.
     kind: 'descriptor',
-    phrases: `ácidos grasos, grasos de glicerol, ácido graso omega, ácido linoleico, ácido oleico, fatty acids,
+    phrases: `ácidos grasos, grasos de glicerol, ácidos grasos de glicerol, ácido graso omega, ácido linoleico, ácido oleico, fatty acids,
       glycerides, glicéridos, arábiga, ésteres`,
   },
 
@@ -73,7 +73,7 @@ export const additiveTerms: VocabularyGroup[] = [
   describeColorSource('food', 'E100', 'cúrcuma/turmeric'),
   describeColorSource('nutrient', 'E101', 'riboflavina/riboflavin'),
   describeColorSource('food', 'E123', 'amaranto/amaranth'),
-  { ...describeColorSource('processed', 'E150', 'caramelo/caramel'), adds: ['sugar'] },
+  { ...describeColorSource('processed', 'E150', 'caramelo/caramel/caramelina'), adds: ['sugar'] },
   describeColorSource('food', 'E160b', 'achiote/achote'),
   describeColorSource('food', 'E160c', 'páprika/pimentón'),
   describeColorSource('food', 'E162', 'remolacha/betabel/beet/beetroot'),

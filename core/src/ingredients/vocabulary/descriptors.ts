@@ -58,7 +58,7 @@ export const descriptors: VocabularyGroup[] = [
   {
     // Real words that are one edit away from a term with a finding, and must not be corrected to it.
     kind: 'descriptor',
-    phrases: `pesado, pecado, nuevo, nueva, nueve, arena, lecho, cuero, sueño, suelo, trago, amigo, centena, salón, cámara,
+    phrases: `pesado, pecado, nueva, nueve, sueño, suelo, cartagena, amigo, centena, salón, cámara,
       castaño, cebado, celada, salvador, salvaje, caballo, cabaña, consumo, conserva, aporte, alcalina, alcalino, alanina,
       lisina, cistina, betaína, cromato, mano, manta, mini, maná,  soda, joya, búlgaro, 
       helada, maría, jardín, valores, núñez, pescador, better, batter, bitter, cheap, wheel, heat, what, mild, mill, silk, dish, daily, diary`,

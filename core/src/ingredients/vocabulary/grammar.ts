@@ -2,7 +2,20 @@ import type { VocabularyGroup } from '../term.ts';
 import { combinePhrases } from './notation.ts';
 
 /** Words that may stand inside any phrase: "amarillo No. 5" matches "amarillo 5". */
-export const optionalWords = ['de', 'del', 'of', 'no', 'n', 'nro', 'numero', 'num', 'number'];
+export const optionalWords = [
+  'de',
+  'del',
+  'la',
+  'los',
+  'las',
+  'of',
+  'no',
+  'n',
+  'nro',
+  'numero',
+  'num',
+  'number',
+];
 
 const facilities = `planta, equipo, línea, línea de producción, línea de proceso, línea de empaque, instalación,
   maquinaria, máquina, fábrica, área, establecimiento, ambiente, lugar`;
@@ -36,10 +49,11 @@ export const grammar: VocabularyGroup[] = [
       ${combinePhrases('puede, pueden, podría, podrían, pudiera', 'contener, tener, presentar, incluir, llegar a contener, contiene')},
       ${combinePhrases(facilities, relativeClauses)},
       ${combinePhrases('que también, también se, que también se, donde se, donde también se, que además', processingVerbs)},
-      que procesa, que procesan, se procesan, misma línea, mismo equipo, misma planta, mismas instalaciones,
+      ${combinePhrases('elaborado en, fabricado en, procesado en, empacado en, envasado en', 'equipo, línea, instalaciones')},
+      que procesa, procesan, también procesa, procesa productos, processes, misma línea, mismo equipo, misma planta, mismas instalaciones,
       may contain, might contain, may also contain, can contain, may be present, shared equipment, shared facility,
       ${combinePhrases('facility, facilities, equipment, plant, factory, line, bakery', 'that, which, where, with, shared, used, handling')},
-      same equipment, same facility, same line, also processes, also handles,
+      same equipment, same facility, same line, also handles,
       pode conter, traços, peut contenir, può contenere, tracce, spuren`,
   },
   { kind: 'negation', phrases: 'sin, no, non, without' },
@@ -62,7 +76,7 @@ export const grammar: VocabularyGroup[] = [
   {
     // Each contains a marker, or resembles one, and is not one.
     kind: 'descriptor',
-    phrases: `que contiene, que contienen, that contain, containing, siguientes alérgenos, otros alérgenos,
+    phrases: `que contiene, que contienen, naturalmente contienen, cuales contienen, that contain, containing, siguientes alérgenos, otros alérgenos,
       de alérgenos, following allergens, free range, free flowing, cage free, libre pastoreo, minerales traza,
       elementos traza, trace minerals, sem glúten, não contém glúten, sem lactose, sans gluten, senza glutine,
       cero lactosa, 0 lactosa, 0 gluten, glutenfree`,

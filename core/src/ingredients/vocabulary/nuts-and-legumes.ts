@@ -78,6 +78,6 @@ export const nutsAndLegumes: VocabularyGroup[] = [
   {
     kind: 'processed',
     phrases: `leche vegetal, queso vegano, crema vegetal, mantequilla vegetal, carne vegetal, coconut cream, creamer,
-      crema no láctea, non dairy/nondairy, leche de tigre`,
+      crema no láctea, non dairy/nondairy, leche de tigre, leche materna/breast milk`,
   },
 ];

@@ -56,12 +56,12 @@ export const plantFoods: VocabularyGroup[] = [
   {
     kind: 'processed',
     phrases: `especia/spice, hierba/herb, condimento/sazonador/seasoning/adobo/aliño, curry, vinagre/vinegar,
-      levadura/yeast, polvo de hornear/polvo para hornear/baking powder, enzima/enzyme, amilasa/alfa amilasa/amylase/alpha amylase, glucuronolactona, proteasa, lactasa/
+      levadura/yeast, polvo de hornear/polvo para hornear/baking powder, enzima/enzyme, amilasa/alfa amilasa/amylase/alpha amylase, glucuronolactona/glucoronolactona/glucorolactona, glucosa oxidasa, invertasa, proteasa, lactasa/
       lactase, lipasa, xilanasa, hemicelulasa, fosfolipasa, oxidasa, papaína, quimosina, transglutaminasa, cultivo/culture, fermento, probiótico/probiotic, prebiótico,
       bacteria/bifidobacteria, saccharomyces, lactobacillus, streptococcus, lactococcus, bifidobacterium, bacillus, extracto/extract, oleorresina/
       oleoresin, infusión, proteína/protein, fibra/fiber/fibre, inulina/inulin,
       oligofructosa/fructooligosacáridos/fos, alulosa/allulose, cafeína/caffeine, taurina/taurine, carnitina, creatina,
-      aminoácido, vainillina/vanillin/vanilina/etilvainillina/etilvanillina, mentol, quinina, humo/smoke, alcohol/etanol,
+      aminoácido, vainillina/vanillin/vanilina/etilvainillina/etilvanillina, mentol, capsaicina, quinina, humo/smoke, alcohol/etanol,
       vino/wine, licor/liquor, ron/rum, brandy, whisky, aguardiente, vodka, tequila, mosto, sidra, paste, goma base/gum base/base de goma, hielo, cal, omega, dha,
        agua carbonatada/agua gasificada/carbonated water`,
   },
