@@ -1,5 +1,5 @@
 import { findAdditive } from '../additives/index.ts';
-import type { Term } from './term.ts';
+import { createTerm, type Term } from './term.ts';
 import { additiveTraits } from './vocabulary/additives.ts';
 
 export function createAdditiveTerm(additiveCode: string): Term {
@@ -8,7 +8,7 @@ export function createAdditiveTerm(additiveCode: string): Term {
     ...(additive?.isSweetener ? (['sweetener'] as const) : []),
     ...(/s[oó]di/i.test(additive?.name.es ?? '') ? (['salt'] as const) : []),
   ];
-  return { kind: 'additive', additiveCode, adds, ...additiveTraits[additiveCode] };
+  return createTerm({ kind: 'additive', additiveCode, adds, ...additiveTraits[additiveCode] });
 }
 
 /** Returns undefined for an additive that is not always of animal origin. */

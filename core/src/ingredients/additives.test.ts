@@ -46,6 +46,7 @@ describe('additive names', () => {
     ['sorbato de potesio, tartrazna, bica bonato de sodio', 'E202 E102 E500'],
     ['nitrito de sodio, nitrato de sodio', 'E250 E251'],
     ['café arábiga', ''],
+    ['color caramelo clase IV', 'E150d'],
     ['Arroz. Sin glutamato monosódico. Puede contener trazas de tartrazina.', ''],
   ]);
 });

@@ -46,6 +46,7 @@ describe('names that depend on their source', () => {
     ['crema de maní', 'peanut'],
     ['crema con fresas', 'milk'],
     ['yogur de coco', 'milk'],
+    ['leche de coco y de vaca', 'milk'],
     ['leche de almendras', 'treeNuts'],
     ['pasta de tomate', ''],
     ['Tomate, sal. Ideal para pastas y pan.', ''],
@@ -102,6 +103,8 @@ describe('negations', () => {
     ['avena en hojuelas (libre de gluten)', ''],
     ['crema no láctea (jarabe de glucosa)', ''],
     ['mayonesa sin huevo', ''],
+    ['Arroz. No contiene: gluten, leche, soya.', ''],
+    ['Arroz. No contiene leche ni sus derivados, ni huevo.', ''],
   ]);
 });
 
@@ -112,6 +115,8 @@ describe('negations that must not hide an allergen', () => {
     ['crema sin lactosa', 'milk'],
     ['helado libre de lactosa', 'milk'],
     ['leche deslactosada', 'milk'],
+    ['Arroz. No es libre de gluten.', '~gluten'],
+    ['Rice. Not gluten free.', 'gluten'],
     ['chocolate sin azúcar y leche', 'milk'],
     ['cacao sin azúcar, leche, maní', 'milk peanut'],
     ['Sin gluten, leche y huevo.', 'milk egg'],

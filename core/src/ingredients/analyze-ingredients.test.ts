@@ -22,6 +22,7 @@ describe('isUsable', () => {
     ['OCR noise', 'hrn d trg, zcr, sal, xq7 lkj, mmnt'],
     ['advertising', 'El mejor sabor del campo con fruta para toda tu familia'],
     ['a list without its beginning', 'de soya, sal, azúcar'],
+    ['a short word that may be an allergen', 'Agua, sal, azúcar, leshe, cacao'],
     ['a product name', 'Galletas'],
     ['a nutrition table', 'Información nutricional: grasa total 5 g, azúcares 3 g, proteína 2 g'],
     ['an allergen statement alone', 'Contiene leche.'],

@@ -1,7 +1,10 @@
 import { assessList } from './assess-list.ts';
+import { hasPossibleAllergenTypo } from './has-possible-allergen-typo.ts';
 import { maxIngredientsTextLength, parseList } from './parse-list.ts';
 import { isPresent, type Phrase } from './term.ts';
 import type { IngredientAnalysis } from './types.ts';
+
+type Findings = Omit<IngredientAnalysis, 'isUsable' | 'isSinglePlainFood'>;
 
 const additionFields = {
   salt: 'addedSalt',
@@ -12,10 +15,8 @@ const additionFields = {
 
 /** Finds the allergens, additives and other notable ingredients that `text` names. */
 export function analyzeIngredients(text: string): IngredientAnalysis {
-  const { phrases, items } = parseList(text);
-  const isComplete = text.length <= maxIngredientsTextLength;
-  const analysis: IngredientAnalysis = {
-    ...(isComplete ? assessList(items) : { isUsable: false, isSinglePlainFood: false }),
+  const list = parseList(text);
+  const findings: Findings = {
     allergens: [],
     traces: [],
     additives: [],
@@ -25,19 +26,28 @@ export function analyzeIngredients(text: string): IngredientAnalysis {
     addedSugar: [],
     addedFat: [],
   };
-  for (const phrase of phrases) addFindings(analysis, phrase);
-  return analysis;
+  for (const phrase of list.phrases) addFindings(findings, phrase);
+
+  const foundAllergens = findings.allergens.map(({ allergen }) => allergen);
+  const isFullyRead =
+    text.length <= maxIngredientsTextLength && !hasPossibleAllergenTypo(list, foundAllergens);
+  const { isUsable, isSinglePlainFood } = assessList(list.items);
+  return {
+    isUsable: isFullyRead && isUsable,
+    isSinglePlainFood: isFullyRead && isSinglePlainFood,
+    ...findings,
+  };
 }
 
-function addFindings(analysis: IngredientAnalysis, phrase: Phrase): void {
+function addFindings(findings: Findings, phrase: Phrase): void {
   const { term, statement, start, end } = phrase;
   if (statement === 'traces') {
-    for (const allergen of term.allergens ?? []) analysis.traces.push({ allergen, start, end });
+    for (const allergen of term.allergens ?? []) findings.traces.push({ allergen, start, end });
   }
   if (!isPresent(phrase)) return;
 
-  for (const allergen of term.allergens ?? []) analysis.allergens.push({ allergen, start, end });
-  for (const addition of term.adds ?? []) analysis[additionFields[addition]].push({ start, end });
-  if (term.animal) analysis.animalIngredients.push({ isVegetarian: term.animal === 'product', start, end });
-  if (term.additiveCode) analysis.additives.push({ code: term.additiveCode, start, end });
+  for (const allergen of term.allergens ?? []) findings.allergens.push({ allergen, start, end });
+  for (const addition of term.adds ?? []) findings[additionFields[addition]].push({ start, end });
+  if (term.animal) findings.animalIngredients.push({ isVegetarian: term.animal === 'product', start, end });
+  if (term.additiveCode) findings.additives.push({ code: term.additiveCode, start, end });
 }

@@ -1,15 +1,32 @@
-/** Tests whether at most `maxEditCount` insertions, deletions, substitutions or transpositions turn `left` into `right`. */
-export function isWithinEditDistance(left: string, right: string, maxEditCount: number): boolean {
-  if (Math.abs(left.length - right.length) > maxEditCount) return false;
-  if (left === right) return true;
+/**
+ * Tests whether at most `maxEditCount` insertions, deletions, substitutions or transpositions turn
+ * `left` from `leftStart` into `right` from `rightStart`.
+ */
+export function isWithinEditDistance(
+  left: string,
+  right: string,
+  maxEditCount: number,
+  leftStart = 0,
+  rightStart = 0,
+): boolean {
+  if (Math.abs(left.length - leftStart - (right.length - rightStart)) > maxEditCount) return false;
+
+  let leftIndex = leftStart;
+  let rightIndex = rightStart;
+  while (leftIndex < left.length && left.charCodeAt(leftIndex) === right.charCodeAt(rightIndex)) {
+    leftIndex++;
+    rightIndex++;
+  }
+  // The rest of the longer word is within the length difference, which was tested above.
+  if (leftIndex === left.length || rightIndex === right.length) return true;
   if (maxEditCount === 0) return false;
 
-  let index = 0;
-  while (left[index] === right[index]) index++;
-  const matchesAfter = (leftOffset: number, rightOffset: number) =>
-    isWithinEditDistance(left.slice(index + leftOffset), right.slice(index + rightOffset), maxEditCount - 1);
-  const isTransposed = left[index] === right[index + 1] && left[index + 1] === right[index];
+  const remainingCount = maxEditCount - 1;
+  const isTransposed = left[leftIndex] === right[rightIndex + 1] && left[leftIndex + 1] === right[rightIndex];
   return (
-    matchesAfter(1, 1) || matchesAfter(1, 0) || matchesAfter(0, 1) || (isTransposed && matchesAfter(2, 2))
+    isWithinEditDistance(left, right, remainingCount, leftIndex + 1, rightIndex + 1) ||
+    isWithinEditDistance(left, right, remainingCount, leftIndex + 1, rightIndex) ||
+    isWithinEditDistance(left, right, remainingCount, leftIndex, rightIndex + 1) ||
+    (isTransposed && isWithinEditDistance(left, right, remainingCount, leftIndex + 2, rightIndex + 2))
   );
 }

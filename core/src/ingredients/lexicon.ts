@@ -2,7 +2,7 @@ import { additives } from '../additives/index.ts';
 import { createAdditiveTerm } from './additive-terms.ts';
 import { createWordKey, foldText } from './normalize-word.ts';
 import { buildSpellingIndex, type SpellingIndex } from './spelling-index.ts';
-import type { Term } from './term.ts';
+import { createTerm, type Term } from './term.ts';
 import { tokenize } from './tokenize.ts';
 import { additiveSpellings, equivalentWords, sourceAllergenWords } from './vocabulary/additive-spellings.ts';
 import { optionalWords } from './vocabulary/grammar.ts';
@@ -32,7 +32,7 @@ export function getLexicon(): Lexicon {
 }
 
 function buildLexicon(): Lexicon {
-  const root: PhraseNode = {};
+  const root = createNode();
   const words = createWordRegistry();
   const optionalKeys = new Set(optionalWords.flatMap(words.listKeys));
   const sourceAllergenKeys = new Set(sourceAllergenWords.flatMap(words.listKeys));
@@ -53,7 +53,7 @@ function buildLexicon(): Lexicon {
   // A later entry replaces an earlier one, so the vocabulary decides the names that need context.
   for (const { phrases, ...traits } of vocabulary) {
     for (const synonyms of splitEntries(phrases)) {
-      const term = { ...traits, entryName: synonyms[0] };
+      const term = createTerm({ ...traits, entryName: synonyms[0] });
       for (const synonym of synonyms) addPhrase(root, words.listKeys(synonym), term);
     }
   }
@@ -87,11 +87,15 @@ function createWordRegistry() {
   return { canonicalKeys, keysByWord, listKeys };
 }
 
+function createNode(): PhraseNode {
+  return { term: undefined, children: undefined };
+}
+
 function addPhrase(root: PhraseNode, keys: string[], term: Term): void {
   let node = root;
   for (const key of keys) {
     node.children ??= new Map();
-    const child = node.children.get(key) ?? {};
+    const child = node.children.get(key) ?? createNode();
     node.children.set(key, child);
     node = child;
   }

@@ -46,9 +46,9 @@ function findNegationEnd(phrases: Phrase[], markerIndex: number, isClaim: boolea
     isAllergenList &&= item.term.isAllergenName === true || item.term.kind === 'additiveClass';
     const connector = phrases[connectorEndIndex - 1]?.term.kind;
     const endsSentence = !phrases[itemEndIndex] || hasKind(phrases[itemEndIndex], ['period', 'close']);
-    // "Sin gluten, leche ni huevo." and "Libre de gluten, leche y huevo."
-    if (connector === 'nor' || (isAllergenList && connector === 'and' && endsSentence))
-      endIndex = itemEndIndex;
+    // "Sin gluten, leche ni huevo.", "Libre de gluten, leche y huevo." and "No contiene: gluten, leche."
+    const closesList = endsSentence && (connector === 'and' || colonCount > 0);
+    if (connector === 'nor' || (isAllergenList && closesList)) endIndex = itemEndIndex;
   }
 }
 

@@ -2,11 +2,11 @@ import type { Lexicon, PhraseNode } from './lexicon.ts';
 import { matchBareCode, matchPrefixedCode } from './match-additive-code.ts';
 import { matchContinuation, matchLongestPhrase, type PhraseMatch } from './match-longest-phrase.ts';
 import type { LexiconToken } from './repair-words.ts';
-import { isIngredient, isSeparator, type Phrase, type Term } from './term.ts';
+import { createTerm, isIngredient, isSeparator, type Phrase, type Term } from './term.ts';
 
-const numberTerm: Term = { kind: 'number' };
-const descriptorTerm: Term = { kind: 'descriptor' };
-const unknownTerm: Term = { kind: 'unknown' };
+const numberTerm = createTerm({ kind: 'number' });
+const descriptorTerm = createTerm({ kind: 'descriptor' });
+const unknownTerm = createTerm({ kind: 'unknown' });
 
 /** The additive or class that the following items of an enumeration can abbreviate. */
 interface Enumeration {

@@ -17,11 +17,12 @@ function stemWord(word: string): string {
   return stem.endsWith('z') ? `${stem.slice(0, -1)}c` : stem;
 }
 
-/** Characters that OCR or Spanish spelling confuses, mapped to one representative. */
-const confusableCharacters: Record<string, string> = { l: 'i', '1': 'i', '0': 'o', v: 'b' };
+const confusableCharacter = /[l10v]/;
 
+/** Maps the characters that OCR or Spanish spelling confuses to one representative. */
 function mergeConfusableCharacters(word: string): string {
-  return word.replace(/[l10v]/g, (character) => confusableCharacters[character] ?? character);
+  if (!confusableCharacter.test(word)) return word;
+  return word.replace(/[l1]/g, 'i').replace(/0/g, 'o').replace(/v/g, 'b');
 }
 
 /** Returns the key under which the singular, the plural and the spellings of `foldedWord` compare equal. */
@@ -32,4 +33,27 @@ export function createWordKey(foldedWord: string): string {
 /** Returns the form in which edits are counted. It keeps more letters than the key, so it is stricter. */
 export function createSpelling(foldedWord: string): string {
   return mergeConfusableCharacters(foldedWord.endsWith('s') ? foldedWord.slice(0, -1) : foldedWord);
+}
+
+interface NormalizedWord {
+  text: string;
+  key: string;
+}
+
+/** Labels repeat a few thousand words, and normalizing them is the largest cost of an analysis. */
+const normalizedWords = new Map<string, NormalizedWord>();
+const maxCachedWordCount = 10_000;
+/** A longer substring would keep its whole source text in memory. */
+const maxCachedWordLength = 12;
+
+/** Folds `word`, removes the periods of an abbreviation, and derives its key. */
+export function normalizeWord(word: string): NormalizedWord {
+  const cachedWord = normalizedWords.get(word);
+  if (cachedWord) return cachedWord;
+
+  const text = foldText(word.replace(/\./g, ''));
+  const normalizedWord = { text, key: createWordKey(text) };
+  if (normalizedWords.size === maxCachedWordCount) normalizedWords.clear();
+  if (word.length <= maxCachedWordLength) normalizedWords.set(word, normalizedWord);
+  return normalizedWord;
 }

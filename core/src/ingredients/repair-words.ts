@@ -31,30 +31,45 @@ export function repairWords(tokens: Token[], lexicon: Lexicon): LexiconToken[] {
 function repairWord(token: Token, lexicon: Lexicon): LexiconToken[] {
   if (token.type !== 'word') return [token];
   const key = lexicon.canonicalKeys.get(token.key);
-  if (key) return [key === token.key ? token : { ...token, key }];
+  if (key) return [key === token.key ? token : createLexiconToken(token, key)];
   if (token.text.length < minCorrectedWordLength || token.text.length > maxRepairedWordLength) {
-    return [{ ...token, corrections: [] }];
+    return [createLexiconToken(token, token.key, [])];
   }
   const corrections = listCorrections(token, lexicon.spellingIndex);
   // A lost space before or after "y" is more likely than a typo: "trigoy".
   const parts = corrections.length === 0 || /^y|y$/.test(token.text) ? splitWord(token, lexicon) : undefined;
-  return parts?.flatMap((part) => repairWord(part, lexicon)) ?? [{ ...token, corrections }];
+  return (
+    parts?.flatMap((part) => repairWord(part, lexicon)) ?? [createLexiconToken(token, token.key, corrections)]
+  );
+}
+
+function createLexiconToken(
+  { type, text, start, end }: Token,
+  key: string,
+  corrections?: KnownWord[],
+): LexiconToken {
+  return { type, text, key, start, end, corrections };
 }
 
 function joinWords(left: Token, right: Token | undefined, lexicon: Lexicon): Token | undefined {
   if (left.type !== 'word' || right?.type !== 'word' || right.text.length < 2) return undefined;
-  const { canonicalKeys, root, spellingIndex } = lexicon;
+  const { canonicalKeys, spellingIndex } = lexicon;
   const knownCount = Number(canonicalKeys.has(left.key)) + Number(canonicalKeys.has(right.key));
   if (knownCount === 2 && !chemicalPrefixes.has(left.text)) return undefined;
 
   const joinedToken = createWordToken(left.text + right.text, left.start, right.end);
-  const hasAllergen = ({ key }: Token) => root.children?.get(key)?.term?.allergens !== undefined;
-  const hidesAllergen = (hasAllergen(left) || hasAllergen(right)) && !hasAllergen(joinedToken);
+
+  const hidesAllergen =
+    (hasAllergen(left, lexicon) || hasAllergen(right, lexicon)) && !hasAllergen(joinedToken, lexicon);
   if (joinedToken.text.length < minJoinedLength || hidesAllergen) return undefined;
   if (canonicalKeys.has(joinedToken.key)) return joinedToken;
   // OCR often reads a letter as a space: "bica bonato".
   const mayLackLetter = knownCount === 0 && joinedToken.text.length >= minMistypedJoinLength;
   return mayLackLetter && listCorrections(joinedToken, spellingIndex).length > 0 ? joinedToken : undefined;
+}
+
+function hasAllergen({ key }: Token, { root }: Lexicon): boolean {
+  return root.children?.get(key)?.term?.allergens !== undefined;
 }
 
 /** Splits "harinadetrigo" into known words, preferring a long first word. */

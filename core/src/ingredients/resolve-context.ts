@@ -1,9 +1,7 @@
 import type { Item } from './group-items.ts';
-import { hasKind, isIngredient, type Phrase, type Term } from './term.ts';
+import { createTerm, type Phrase, type Term } from './term.ts';
 import type { Allergen } from './types.ts';
 import { fortificantCodes, usualFortificantCodes } from './vocabulary/nutrients.ts';
-
-const nutrientTerm: Term = { kind: 'nutrient' };
 
 /** What an item says about the terms in it and next to it. */
 interface ItemSummary {
@@ -45,14 +43,13 @@ export function resolveContext(items: Item[]): void {
       next: summaries.get(items[index + 1]),
       isListFortified,
     };
-    for (const phrase of dependentPhrases) phrase.term = resolveTerm(phrase, context);
+    for (const phrase of dependentPhrases) phrase.term = createTerm(resolveTerm(phrase, context));
   });
 }
 
 function dependsOnContext({ term }: Phrase): boolean {
-  return Boolean(
-    term.isGeneric ?? term.hasAllergenFreeVariant ?? term.additiveCode ?? isSweetenerClass(term),
-  );
+  if (term.additiveCode) return term.requiredClass !== undefined || fortificantCodes.has(term.additiveCode);
+  return term.isGeneric ?? term.hasAllergenFreeVariant ?? isSweetenerClass(term);
 }
 
 function isSweetenerClass({ kind, adds }: Term): boolean {
@@ -60,23 +57,28 @@ function isSweetenerClass({ kind, adds }: Term): boolean {
 }
 
 function summarizeItem({ phrases }: Item): ItemSummary {
-  const affirmedPhrases = phrases.filter(
-    ({ statement }) => statement !== 'negation' && statement !== 'flavor',
-  );
-  const deniedPhrases = phrases.filter(
-    ({ statement, term }) => statement === 'negation' && term.coversAllergen,
-  );
-  // With two ingredients in one item, a comma was lost and the claim may concern either.
-  const hasOneIngredient =
-    affirmedPhrases.filter((phrase) => isIngredient(phrase) && phrase.term.allergens).length <= 1;
-  return {
-    namesFood: affirmedPhrases.some(({ term }) => term.kind === 'food' && !term.adds),
-    namesSugar: affirmedPhrases.some(({ term }) => term.adds?.includes('sugar') && !term.isCompound),
-    namesNutrient: affirmedPhrases.some((phrase) => hasKind(phrase, ['nutrient'])),
-    namesClass: affirmedPhrases.some((phrase) => hasKind(phrase, ['additiveClass'])),
-    namesColorClass: affirmedPhrases.some(({ term }) => term.isColorClass),
-    deniedAllergens: hasOneIngredient ? deniedPhrases.flatMap(({ term }) => term.allergens ?? []) : [],
+  const summary: ItemSummary = {
+    namesFood: false,
+    namesSugar: false,
+    namesNutrient: false,
+    namesClass: false,
+    namesColorClass: false,
+    deniedAllergens: [],
   };
+  let allergenCount = 0;
+  for (const { term, statement } of phrases) {
+    if (statement === 'negation' && term.coversAllergen)
+      summary.deniedAllergens.push(...(term.allergens ?? []));
+    if (statement === 'negation' || statement === 'flavor') continue;
+    if (term.allergens) allergenCount++;
+    summary.namesFood ||= term.kind === 'food' && !term.adds;
+    summary.namesSugar ||= !term.isCompound && (term.adds?.includes('sugar') ?? false);
+    summary.namesNutrient ||= term.kind === 'nutrient';
+    summary.namesClass ||= term.kind === 'additiveClass';
+    summary.namesColorClass ||= term.isColorClass ?? false;
+  }
+  // With two allergens in one item, a comma was lost and the claim may concern either.
+  return allergenCount > 1 ? { ...summary, deniedAllergens: [] } : summary;
 }
 
 function resolveTerm({ term, statement }: Phrase, context: ItemContext): Term {
@@ -93,7 +95,7 @@ function resolveTerm({ term, statement }: Phrase, context: ItemContext): Term {
       ? { kind: 'additive', additiveCode: term.additiveCode }
       : { ...term, additiveCode: undefined };
   }
-  if (term.additiveCode) return isFortificant(term.additiveCode, context) ? nutrientTerm : term;
+  if (term.additiveCode) return isFortificant(term.additiveCode, context) ? { kind: 'nutrient' } : term;
 
   const namesOtherSource = term.isGeneric && (own.namesFood || child?.namesFood);
   const deniedAllergens = [...own.deniedAllergens, ...(annotation?.deniedAllergens ?? [])];
@@ -107,7 +109,7 @@ function resolveTerm({ term, statement }: Phrase, context: ItemContext): Term {
 /** An additive that is also a vitamin or mineral fortifies when it stands among nutrients and has no class. */
 function isFortificant(code: string, context: ItemContext): boolean {
   const { own, parent, annotation, previous, next, isListFortified } = context;
-  if (!fortificantCodes.has(code)) return false;
+
   if ([own, parent, annotation].some((summary) => summary?.namesClass)) return false;
   if (isListFortified && usualFortificantCodes.has(code)) return true;
   return [own, parent, previous, next].some((summary) => summary?.namesNutrient);

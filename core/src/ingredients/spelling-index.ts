@@ -5,6 +5,8 @@ import type { Token } from './tokenize.ts';
 export interface KnownWord {
   key: string;
   spelling: string;
+  /** One bit for each distinct letter of `spelling`. */
+  letterMask: number;
 }
 
 /** Known words by their first letters and by their last letters. One edit leaves one of the two intact. */
@@ -21,8 +23,9 @@ function listAffixes(spelling: string): string[] {
 export function buildSpellingIndex(keysByWord: Map<string, string>): SpellingIndex {
   const index: SpellingIndex = new Map();
   for (const [word, key] of keysByWord) {
-    const knownWord = { key, spelling: createSpelling(word) };
-    for (const affix of listAffixes(knownWord.spelling)) {
+    const spelling = createSpelling(word);
+    const knownWord = { key, spelling, letterMask: createLetterMask(spelling) };
+    for (const affix of listAffixes(spelling)) {
       const knownWords = index.get(affix);
       if (knownWords) knownWords.push(knownWord);
       else index.set(affix, [knownWord]);
@@ -34,13 +37,33 @@ export function buildSpellingIndex(keysByWord: Map<string, string>): SpellingInd
 /** Returns the known words that are one edit away from `token`, or failing that two for a long word. */
 export function listCorrections(token: Token, index: SpellingIndex): KnownWord[] {
   const spelling = createSpelling(token.text);
-  const candidates = listAffixes(spelling).flatMap((affix) => index.get(affix) ?? []);
-  const listWithinDistance = (maxEditCount: number) => [
-    ...new Set(candidates.filter((word) => isWithinEditDistance(spelling, word.spelling, maxEditCount))),
-  ];
-  const corrections = listWithinDistance(1);
-  // A lost letter is the most frequent error, so longer words come first.
-  corrections.sort((left, right) => right.spelling.length - left.spelling.length);
+  const corrections = listWithinDistance(spelling, index, 1);
   if (corrections.length > 0 || spelling.length < minDoubleTypoLength) return corrections;
-  return listWithinDistance(2).filter((word) => word.spelling.length >= minDoubleTypoLength);
+  return listWithinDistance(spelling, index, 2).filter((word) => word.spelling.length >= minDoubleTypoLength);
+}
+
+/** A lost letter is the most frequent error, so longer words come first. */
+function listWithinDistance(spelling: string, index: SpellingIndex, maxEditCount: number): KnownWord[] {
+  const words: KnownWord[] = [];
+  const letterMask = createLetterMask(spelling);
+  for (const affix of listAffixes(spelling)) {
+    for (const word of index.get(affix) ?? []) {
+      // Each edit introduces at most one new letter, which rejects most words without a comparison.
+      if (countBits(letterMask & ~word.letterMask) > maxEditCount || words.includes(word)) continue;
+      if (isWithinEditDistance(spelling, word.spelling, maxEditCount)) words.push(word);
+    }
+  }
+  return words.sort((left, right) => right.spelling.length - left.spelling.length);
+}
+
+function createLetterMask(spelling: string): number {
+  let mask = 0;
+  for (let index = 0; index < spelling.length; index++) mask |= 1 << (spelling.charCodeAt(index) % 32);
+  return mask;
+}
+
+function countBits(mask: number): number {
+  let count = 0;
+  for (let remainingMask = mask; remainingMask !== 0; remainingMask &= remainingMask - 1) count++;
+  return count;
 }

@@ -69,6 +69,26 @@ export interface Term {
   isForeign?: boolean;
 }
 
+/** Gives every term the same properties in the same order, which lets the engine optimize access to them. */
+export function createTerm(traits: Term): Term {
+  return {
+    kind: traits.kind,
+    entryName: traits.entryName,
+    allergens: traits.allergens,
+    animal: traits.animal,
+    adds: traits.adds,
+    additiveCode: traits.additiveCode,
+    requiredClass: traits.requiredClass,
+    isColorClass: traits.isColorClass,
+    isGeneric: traits.isGeneric,
+    hasAllergenFreeVariant: traits.hasAllergenFreeVariant,
+    isCompound: traits.isCompound,
+    isAllergenName: traits.isAllergenName,
+    coversAllergen: traits.coversAllergen,
+    isForeign: traits.isForeign,
+  } satisfies Record<keyof Term, unknown>;
+}
+
 /** In `phrases`, commas separate entries and slashes separate the synonyms of one entry. */
 export type VocabularyGroup = Term & { phrases: string };
 

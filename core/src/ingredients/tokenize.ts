@@ -1,4 +1,4 @@
-import { createWordKey, foldText } from './normalize-word.ts';
+import { createWordKey, normalizeWord } from './normalize-word.ts';
 import type { TextSpan } from './types.ts';
 
 export interface Token extends TextSpan {
@@ -38,14 +38,13 @@ export function tokenize(text: string): Token[] {
   const tokens: Token[] = [];
   const hasCommas = /,(?!\d)/.test(text);
   for (const match of text.matchAll(tokenPattern)) {
-    const [matchedText, ignoredText, word, number] = match;
+    const { 0: matchedText, 1: ignoredText, 2: word, 3: number } = match;
     if (ignoredText) continue;
     const start = match.index;
     const end = start + matchedText.length;
     if (word) {
-      tokens.push(
-        createWordToken(foldText(word.includes('.') ? word.replaceAll('.', '') : word), start, end),
-      );
+      const { text: foldedWord, key } = normalizeWord(word);
+      tokens.push({ type: 'word', text: foldedWord, key, start, end });
     } else if (number) {
       tokens.push({ type: 'number', text: number, key: number, start, end });
     } else {

@@ -1,3 +1,5 @@
+import { combinePhrases } from './notation.ts';
+
 /** The first word of each entry stands for the others: "benzoato sódico" is "benzoato de sodio". */
 export const equivalentWords = `sodio/sódico/sódica, potasio/potásico/potásica, calcio/cálcico/cálcica,
   amonio/amónico, magnesio/magnésico, disódico/disódica/disodio, dióxido/bióxido, ácido/acid,
@@ -5,6 +7,8 @@ export const equivalentWords = `sodio/sódico/sódica, potasio/potásico/potási
 
 /** The allergenic sources that the name of an additive can state. */
 export const sourceAllergenWords = ['soya', 'soja', 'soy', 'soybean', 'huevo', 'egg', 'trigo', 'wheat'];
+
+const caramelColorNames = 'color caramelo, colorante caramelo';
 
 /** Color Index names and numbers, abbreviations and frequent misspellings, which the additive table omits. */
 export const additiveSpellings: Record<string, string> = {
@@ -19,6 +23,10 @@ export const additiveSpellings: Record<string, string> = {
   E129: 'rojo alimentos 17, rojo 17, 16035, rojo laca 40',
   E132: 'azul alimentos 1, 73015, azul laca 2',
   E133: 'azul alimentos 2, 42090, azul laca 1, bright blue',
+  E150a: combinePhrases(caramelColorNames, 'i, clase i, tipo i, clase 1'),
+  E150b: combinePhrases(caramelColorNames, 'ii, clase ii, tipo ii, clase 2'),
+  E150c: combinePhrases(caramelColorNames, 'iii, clase iii, tipo iii, clase 3'),
+  E150d: combinePhrases(caramelColorNames, 'iv, clase iv, tipo iv, clase 4, tipo 4'),
   E160a: 'anaranjado alimentos 5, 40800',
   E160b: '75120',
   E160e: 'anaranjado alimentos 6',

@@ -39,7 +39,8 @@ export const cereals: VocabularyGroup[] = [
   {
     ...gluten,
     kind: 'processed',
-    phrases: `malta/malt/malted/maltas/extracto de malta/harina de malta, seitán/seitan, gliadina, harina de fuerza`,
+    phrases: `malta/malt/malted/maltas/extracto de malta/harina de malta, seitán/seitan, gliadina, harina de fuerza,
+      no apto para celíacos/not gluten free`,
   },
   {
     ...gluten,

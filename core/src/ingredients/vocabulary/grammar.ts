@@ -46,6 +46,8 @@ export const grammar: VocabularyGroup[] = [
   {
     kind: 'traceMarker',
     phrases: `trazas, contener, traces, trasas, vestigios, contaminación cruzada, contacto cruzado, posible presencia,
+      ${combinePhrases('no, no es, no está, no se garantiza, no se garantiza que sea', 'libre de')}, not free,
+      alérgicos a, alérgicos al,
       ${combinePhrases('puede, pueden, podría, podrían, pudiera', 'contener, tener, presentar, incluir, llegar a contener, contiene')},
       ${combinePhrases(facilities, relativeClauses)},
       ${combinePhrases('que también, también se, que también se, donde se, donde también se, que además', processingVerbs)},
@@ -77,7 +79,7 @@ export const grammar: VocabularyGroup[] = [
     // Each contains a marker, or resembles one, and is not one.
     kind: 'descriptor',
     phrases: `que contiene, que contienen, naturalmente contienen, cuales contienen, that contain, containing, siguientes alérgenos, otros alérgenos,
-      de alérgenos, following allergens, free range, free flowing, cage free, libre pastoreo, minerales traza,
+      de alérgenos, sus derivados, apto para celíacos, following allergens, free range, free flowing, cage free, libre pastoreo, minerales traza,
       elementos traza, trace minerals, sem glúten, não contém glúten, sem lactose, sans gluten, senza glutine,
       cero lactosa, 0 lactosa, 0 gluten, glutenfree`,
   },

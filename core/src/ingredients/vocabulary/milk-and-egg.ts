@@ -33,12 +33,13 @@ export const milkAndEgg: VocabularyGroup[] = [
   {
     ...milk,
     kind: 'processed',
-    phrases: `queso/cheese, ${cheeses}, ${combinePhrases('queso', cheeses)}, ${combinePhrases('cheddar, parmesan, cream', 'cheese')},
+    phrases: `queso/keso/cheese, ${cheeses}, ${combinePhrases('queso', cheeses)}, ${combinePhrases('cheddar, parmesan, cream', 'cheese')},
       queso crema, quesillo, quesito, cuajada/curd, requesón, paneer, yogur/yogurt/yoghurt/yoghourt/yogourt/yogurth,
       kumis/kumiss, kéfir, skyr, labneh, jocoque, suero costeño, buttermilk/mazada, calostro/colostrum,
       lactoalbúmina/lactalbúmina/lactalbumin, lactoglobulina/lactoglobulin, lactoferrina/lactoferrin, wpc, wpi,
       bechamel, chantilly, capuchino/cappuccino, pandebono/pan de bono, pandeyuca/pan de yuca, almojábana,
-      crema agria/sour cream/crema ácida, half and half, milkshake, cheesecake`,
+      crema agria/sour cream/crema ácida, half and half,
+      ${combinePhrases('y/o', 'vaca/cabra/oveja/búfala')}, milkshake, cheesecake`,
   },
   {
     ...milk,
