@@ -53,6 +53,7 @@ describe('text', () => {
     ['Man&iacute; &quot;Rico&quot;', 'Maní "Rico"'],
     ['Sal &amp;amp; lim&#243;n', 'Sal & limón'],
     ['M&M', 'M&M'],
+    ['<b>Pan</b> <1% sal', 'Pan <1% sal'],
     [' Pan\u0000de\ud800yuca\n', 'Pan de yuca'],
     ['Rosquitas - Maizal - Maizal', 'Rosquitas - Maizal'],
     ['7700000000019', null],

@@ -169,6 +169,8 @@ describe('a wrong file', () => {
     ['one JSON document', JSON.stringify(buildExportRow(), null, 2)],
     ['"code" field', '{"id":1}\n'],
     ['lacks the column', 'id\tname\n1\tPan\n'],
+    ['carriage return', tsv.replaceAll('\n', '\r')],
+    ['cells are quoted', '"code"\t"product_name"\n'],
     ['commas or semicolons', tsv.replaceAll('\t', ',')],
     ['truncated or corrupt gzip', gzipSync(jsonLine).subarray(0, -12)],
   ])('is refused with "%s"', async (cause, content) => {

@@ -8,7 +8,7 @@ const maxShortTextLength = 100;
 const placeholderPattern =
   /^(?:\W*|null|undefined|unknown|none|n\/?a|x+|(?:cargando|loading|chargement)\W*)$/i;
 
-/** Returns the first of `fields` that has text, without HTML entities or characters that PostgreSQL rejects. */
+/** Returns the first of `fields` that has text, without HTML or characters that PostgreSQL rejects. */
 function readText(row: ExportRow, fields: string[]): string | null {
   for (const field of fields) {
     const value = row[field];
@@ -16,6 +16,7 @@ function readText(row: ExportRow, fields: string[]): string | null {
     // Some fields were escaped twice, as in "&amp;quot;".
     const decodedText = value.includes('&') ? decodeHTMLStrict(decodeHTMLStrict(value)) : value;
     const text = decodedText
+      .replace(/<\/?(?:b|i|em|strong|span|p|br)\b[^<>]{0,100}>/gi, ' ')
       .replace(/[^\P{Cc}\n]|\p{Cs}/gu, ' ')
       .replace(/ {2,}/g, ' ')
       .trim()

@@ -14,9 +14,11 @@ const wrongFileCauses: [RegExp, string][] = [
   [/^PAR1/, 'it is a Parquet file'],
   [/^\uFFFD{2}.\0|^\uFFFD{2}\0/, 'it is encoded as UTF-16, not UTF-8'],
   [/\0/, 'it is a binary file, such as a MongoDB dump or a tar archive'],
+  [/\r/, 'its lines end with a carriage return alone, not with a line feed'],
   [/^</, 'it is an HTML or XML page, so the download probably failed'],
   [/^\[|^\{$/, 'it is one JSON document, not one product on each line'],
   [/^\{/, 'its lines are not JSON objects with a "code" field'],
+  [/"code"\t/, 'its cells are quoted, which the original export never does'],
   [/\t/, 'its header lacks the column "code" or "product_name"'],
   [/\bcode"?[,;]/i, 'its columns are separated by commas or semicolons, not by tabs'],
 ];

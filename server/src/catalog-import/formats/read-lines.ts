@@ -10,8 +10,8 @@ export interface LineBatch {
   progress: number;
 }
 
-/** Twice MongoDB's document limit, so no product of the dump reaches it. */
-export const maxLineBytes = 32 * 1024 * 1024;
+/** The document limit of MongoDB, from which the dump is exported. A typical product has 20 KB. */
+export const maxLineBytes = 16 * 1024 * 1024;
 
 const chunkBytes = 1024 * 1024;
 const lineFeed = 0x0a;

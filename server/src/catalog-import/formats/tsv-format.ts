@@ -4,7 +4,9 @@ import { colombiaTag, type ExportFormat, type ExportRow } from './export-row.ts'
 export function createTsvFormat(headerLine: string): ExportFormat | null {
   const columns = headerLine.split('\t').map((column) => column.trim().toLowerCase());
   const codeIndex = columns.indexOf('code');
-  if (codeIndex === -1 || !columns.some((column) => column.startsWith('product_name'))) return null;
+  const hasSeveralLines = headerLine.trim().includes('\r');
+  if (hasSeveralLines || codeIndex === -1 || !columns.some((column) => column.startsWith('product_name')))
+    return null;
 
   return {
     isForeignLine(line) {
