@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 import { analyzerVersion } from '@pilas/core/product';
 import type { FastifyBaseLogger } from 'fastify';
 import type pg from 'pg';
@@ -12,7 +12,7 @@ import {
   type ProductRecord,
 } from './product-record.ts';
 
-/** Assessing a batch blocks the event loop, so it is small. */
+/** A write to a product waits for the batch that holds its row, so a batch is small. */
 export const rescoringBatchSize = 100;
 const pollIntervalMs = 5000;
 
@@ -33,10 +33,12 @@ export function rescoreBatch(pool: pg.Pool): Promise<number> {
     );
     if (records.length === 0) return 0;
 
-    const values = records.map((record) => ({
-      barcode: record.barcode,
-      ...deriveColumnValues(record, rules),
-    }));
+    const values = [];
+    for (const record of records) {
+      values.push({ barcode: record.barcode, ...deriveColumnValues(record, rules) });
+      // Yields the event loop, so that a request waits for one assessment and not for the batch.
+      await setImmediate();
+    }
     await addSearchWords(client, records);
     await client.query(
       `UPDATE products SET ${derivedColumns.map((column) => `${column} = incoming.${column}`).join(', ')}

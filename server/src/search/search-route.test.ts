@@ -229,6 +229,24 @@ describe('pagination', () => {
     expect((await collectBarcodes(query)).sort()).toEqual(records.map(({ barcode }) => barcode));
   });
 
+  it.each([
+    ['sa', 52],
+    ['sabor', 52],
+    ['kumis sa', 26],
+    ['kumis sabor', 26],
+    ['kunis s', 26],
+  ])('returns every match of "%s" once when a prefix has many completions', async (q, expectedCount) => {
+    const flavors = [...'abcdefghijklmnopqrstuvwxyz'].map((letter) => `sabor${letter}a`);
+    await addProducts([
+      'Kumis light',
+      ...flavors.flatMap((flavor) => [`Kumis ${flavor}`, `${flavor} masato`]),
+    ]);
+
+    const barcodes = await collectBarcodes({ q });
+
+    expect([barcodes.length, new Set(barcodes).size]).toEqual([expectedCount, expectedCount]);
+  });
+
   it('has no cursor when the last page is exactly full', async () => {
     await addProducts(Array(20).fill('Kumis'));
 
