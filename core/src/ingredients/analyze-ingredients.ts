@@ -1,5 +1,5 @@
 import { assessList } from './assess-list.ts';
-import { hasPossibleAllergenTypo } from './has-possible-allergen-typo.ts';
+import { hasUnreadableAllergen } from './has-unreadable-allergen.ts';
 import { maxIngredientsTextLength, parseList } from './parse-list.ts';
 import { isPresent, type Phrase } from './term.ts';
 import type { IngredientAnalysis } from './types.ts';
@@ -29,8 +29,7 @@ export function analyzeIngredients(text: string): IngredientAnalysis {
   for (const phrase of list.phrases) addFindings(findings, phrase);
 
   const foundAllergens = findings.allergens.map(({ allergen }) => allergen);
-  const isFullyRead =
-    text.length <= maxIngredientsTextLength && !hasPossibleAllergenTypo(list, foundAllergens);
+  const isFullyRead = text.length <= maxIngredientsTextLength && !hasUnreadableAllergen(list, foundAllergens);
   const { isUsable, isSinglePlainFood } = assessList(list.items);
   return {
     isUsable: isFullyRead && isUsable,

@@ -20,7 +20,7 @@ export function assessList(items: Item[]): ListAssessment {
   const unrecognizedCount = itemClasses.filter((itemClass) => itemClass === 'unrecognized').length;
 
   const recognizedShare = ingredientItems.length / (ingredientItems.length + unrecognizedCount);
-  const namesIngredient = ingredientItems.some((phrases) => phrases.some(isSubstance));
+  const namesIngredient = ingredientItems.some((phrases) => phrases.some(provesList));
   // A text that begins with "de" has lost its beginning.
   const isTruncated = items[0]?.phrases[0]?.term.entryName === 'de';
   const isUsable =
@@ -29,7 +29,7 @@ export function assessList(items: Item[]): ListAssessment {
     !isProductName(ingredientItems) &&
     recognizedShare >= minRecognizedShare;
   const hasOneItem = ingredientItems.length === 1 && unrecognizedCount === 0;
-  return { isUsable, isSinglePlainFood: isUsable && hasOneItem && isPlainFood(items, itemPhrases.flat()) };
+  return { isUsable, isSinglePlainFood: isUsable && hasOneItem && isPlainFood(items) };
 }
 
 /**
@@ -65,14 +65,16 @@ function closesList(phrase: Phrase): boolean {
   return hasKind(phrase, ['containsMarker', 'traceMarker', 'noticeMarker']);
 }
 
-/** "Contiene leche" alone is not a list, but "Contiene: agua, azúcar" is. */
 function isListed({ statement, term }: Phrase): boolean {
   return statement === 'ingredients' || (statement === 'contains' && !term.allergens);
 }
 
-/** A function, a flavor or a vitamin does not say what the product is made of. */
-function isSubstance(phrase: Phrase): boolean {
-  return hasKind(phrase, ['food', 'form', 'processed', 'additive']);
+/** Tests whether `phrase` shows that the text says what the product is made of. A function or a vitamin does not. */
+function provesList(phrase: Phrase): boolean {
+  const { statement, term } = phrase;
+  if (statement === 'ingredients') return hasKind(phrase, ['food', 'form', 'processed', 'additive']);
+  // "Contiene: agua, azúcar" is a list, and "Contiene tartrazina" is a warning.
+  return term.entryName === 'agua' || (term.kind === 'food' && term.adds !== undefined);
 }
 
 function classifyItem(phrases: Phrase[]): ItemClass {
@@ -87,18 +89,19 @@ function classifyItem(phrases: Phrase[]): ItemClass {
   return unrecognizedCount > 0 ? 'unrecognized' : 'neutral';
 }
 
-function isPlainFood(items: Item[], listedPhrases: Phrase[]): boolean {
-  const ingredients = listedPhrases.filter(isIngredient);
+function isPlainFood(items: Item[]): boolean {
+  const phrases = items.flatMap((item) => item.phrases);
+  const ingredients = phrases.filter((phrase) => isListed(phrase) && isIngredient(phrase));
   const foods = new Set(ingredients.filter(({ term }) => term.kind === 'food').map(({ term }) => term));
   const arePlain = ingredients.every((phrase) => hasKind(phrase, ['food', 'form']));
-  const hasUnknownWord = listedPhrases.some(({ term }) => term.kind === 'unknown');
+  const hasUnknownWord = selectListItems(items).some((item) =>
+    item.phrases.some((phrase) => isListed(phrase) && hasKind(phrase, ['unknown'])),
+  );
   // "Soya. Contiene gluten." proves that the product has another ingredient.
   const ownAllergens = ingredients.flatMap(({ term }) => term.allergens ?? []);
-  const declaresOtherAllergen = items
-    .flatMap(({ phrases }) => phrases)
-    .some(
-      ({ statement, term }) =>
-        statement === 'contains' && term.allergens?.some((id) => !ownAllergens.includes(id)),
-    );
-  return arePlain && foods.size <= 1 && !hasUnknownWord && !declaresOtherAllergen;
+  const declaredAllergens = phrases.flatMap(
+    ({ statement, term }) => (statement === 'contains' && term.allergens) || [],
+  );
+  const hasOtherAllergen = declaredAllergens.some((allergen) => !ownAllergens.includes(allergen));
+  return arePlain && foods.size <= 1 && !hasUnknownWord && !hasOtherAllergen;
 }

@@ -13,7 +13,8 @@ export interface PhraseMatch {
 
 /** A shorter word is one edit away from too many real words to be corrected on its own: "huevo", "nuevo". */
 const minCorrectedLength = 7;
-const minCorrectedAllergenNameLength = 6;
+/** For the names that nearly every label has: "gluten", "azúcar". */
+const minCorrectedCommonNameLength = 6;
 const minExtendedAllergenNameLength = 4;
 /** After the first word of a phrase, a word of this length may have two errors: "dióxido de silisyo". */
 const minDoubleTypoLength = 6;
@@ -63,10 +64,11 @@ function endsWithOtherAllergen({ term, endIndex }: PhraseMatch, tokens: LexiconT
 function isPlausibleTypo(token: LexiconToken, { spelling }: KnownWord, term: Term, expectsAllergen: boolean) {
   if (term.isForeign && term.allergens) return false;
   if (spelling.length >= minCorrectedLength) return true;
+  if (term.kind === 'food' && term.adds) return spelling.length >= minCorrectedCommonNameLength;
   if (!term.isAllergenName || spelling.length < minExtendedAllergenNameLength) return false;
   // OCR reads a closing bracket as a letter: "soyal".
   const hasExtraCharacter = createSpelling(token.text).length > spelling.length;
-  return expectsAllergen || hasExtraCharacter || spelling.length >= minCorrectedAllergenNameLength;
+  return expectsAllergen || hasExtraCharacter || spelling.length >= minCorrectedCommonNameLength;
 }
 
 /** Returns the longest phrase that continues at `tokens[index]` from the words that led to `node`. */

@@ -2,7 +2,7 @@ import type { Lexicon, PhraseNode } from './lexicon.ts';
 import { matchBareCode, matchPrefixedCode } from './match-additive-code.ts';
 import { matchContinuation, matchLongestPhrase, type PhraseMatch } from './match-longest-phrase.ts';
 import type { LexiconToken } from './repair-words.ts';
-import { createTerm, isIngredient, isSeparator, type Phrase, type Term } from './term.ts';
+import { createTerm, hasKind, isIngredient, isSeparator, type Phrase } from './term.ts';
 
 const numberTerm = createTerm({ kind: 'number' });
 const descriptorTerm = createTerm({ kind: 'descriptor' });
@@ -37,9 +37,8 @@ export function matchPhrases(tokens: LexiconToken[], lexicon: Lexicon): Phrase[]
     phrases.push(phrase);
     index = endIndex;
 
-    if (term.kind === 'containsMarker' || term.kind === 'traceMarker') expectsAllergen = true;
-    if (term.kind === 'period' || term.kind === 'close' || term.kind === 'noticeMarker')
-      expectsAllergen = false;
+    if (hasKind(phrase, ['containsMarker', 'traceMarker'])) expectsAllergen = true;
+    if (hasKind(phrase, ['period', 'close', 'noticeMarker'])) expectsAllergen = false;
     if (abbreviatedMatch) continue;
     if (term.kind === 'additive' || term.kind === 'additiveClass') {
       // A one-word additive leaves the head in force: "gomas (xantan, guar y tara)".

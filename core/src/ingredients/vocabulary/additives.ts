@@ -41,7 +41,7 @@ export const additiveTerms: VocabularyGroup[] = [
       estabilizante/estabilizador/stabilizer/stabiliser, espesante/thickener/thickening, gelificante/gelling,
       humectante, leudante/gasificante/leavening/raising agent, antiaglomerante/anticompactante/antiaglutinante/
       antihumectante/antiapelmazante/anticaking, antiespumante, espumante, secuestrante/sequestrant, endurecedor/
-      reafirmante/afirmante/firming, mejorador/mejorante/acondicionador/conditioner, enturbiante, endulzante,
+      reafirmante/afirmante/firming, mejorador/mejorante/acondicionador/conditioner, enturbiante, glaseante, abrillantador, aglutinante, antiadherente, coagulante, endulzante,
       acentuador de sabor/acentuador del sabor/resaltador de sabor/resaltador del sabor/potenciador de sabor/
       potenciador del sabor/realzador de sabor/realzador del sabor/intensificador de sabor/exaltador de sabor/
       flavor enhancer/flavour enhancer, agente/agent, incrementador, propelente, texturizante, blanqueador, antimoho,

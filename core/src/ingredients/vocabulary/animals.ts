@@ -14,20 +14,20 @@ export const animals: VocabularyGroup[] = [
       anchoa/anchoveta/boquerón/anchovy, arenque/herring, caballa/macarela/mackerel, jurel, bonito, pargo/snapper,
       róbalo/lubina/sea bass, corvina, mero/grouper, lenguado, cachama, bocachico, capaz de río, nicuro, pirarucú, sábalo,
       abadejo/pollock, haddock, halibut, mahi, tiburón/tollo/cazón/shark, marlín, anguila/eel, esturión, carpa,
-      swordfish, caviar, hueva/roe, opisthonema, pinchagua`,
+      swordfish, caviar, hueva/roe, opisthonema, pinchagua, picuda, cojinúa, chernia, berrugate, yamú, doncella, pejerrey, congrio, rodaballo, perca, fletán`,
   },
   {
     ...fish,
     kind: 'processed',
     phrases:
-      'surimi/kanikama, worcestershire, ictiocola/colapez/isinglass, colágeno marino, dashi, katsuobushi',
+      'pesquero, surimi/kanikama, worcestershire, ictiocola/colapez/isinglass, colágeno marino, dashi, katsuobushi',
   },
   { ...shellfish, ...allergenName, phrases: 'marisco/shellfish/frutos del mar/frutos de mar/seafood' },
   {
     ...shellfish,
     kind: 'food',
     isAllergenName: true,
-    phrases: 'crustáceo/crustacean, molusco/mollusc/mollusk',
+    phrases: 'crustáceo/crustacean, cefalópodo, molusco/mollusc/mollusk',
   },
   {
     ...shellfish,
@@ -38,7 +38,11 @@ export const animals: VocabularyGroup[] = [
       abulón/abalone`,
   },
   { ...shellfish, kind: 'processed', phrases: 'quitosano/chitosan/quitosana' },
-  { kind: 'form', animal: 'flesh', phrases: 'carne/meat/cárnico/cárnica, pechuga, tocino/lardo' },
+  {
+    kind: 'form',
+    animal: 'flesh',
+    phrases: 'carne/meat/cárnico/cárnica, pechuga, muslo, pierna, tocino/lardo',
+  },
   {
     kind: 'food',
     animal: 'flesh',

@@ -32,7 +32,7 @@ export const descriptors: VocabularyGroup[] = [
       láctico, láctica, cítrico, activo, activa, vivo, específico, criollo, criolla, silvestre, arábica, colombiano, colombia,
       ecológico, ecológica, biológico, mascabado, magro, griego, campesino, tierno, largo, ancho, tropical,
       aromática, frutal, balsámico, etílico, dietaria, dietética, fúngica, bacteriana, proteolítica, electrolítico, neutro,
-      aleta, palomero, manantial, bosque, grado, categoría, superior, extravirgen, semiblando, corto, pepa, sinergista, estándar, cepa, subproducto, himalaya, origen, fuente, calidad, variedad, premium, especial, permitido, certificado, certificada, inorgánico,
+      aleta, palomero, basmati, arborio, cargamanto, pinto, bayo, canario, pastusa, sabanera, hass, indicum, manantial, bosque, grado, categoría, superior, extravirgen, semiblando, corto, pepa, sinergista, estándar, cepa, subproducto, himalaya, origen, fuente, calidad, variedad, premium, especial, permitido, certificado, certificada, inorgánico,
       acidez, ph, volumen, carga, brillo, recubrimiento, tratamiento, retención, sustancia, componente, sodio, vaca, cabra,
       búfala, oveja, abeja, piel, hueso, mononitrato, clorhidrato, palmitato, acetato, aminoquelado, etil, alfa, gmo,
       thermophilus, bulgaricus, acidophilus, lactis, casei, cremoris, delbrueckii, rhamnosus, salivarius, gasseri, bifidus, coagulans,
@@ -44,7 +44,7 @@ export const descriptors: VocabularyGroup[] = [
     phrases: `ingrediente, declaración, advertencia, aviso, información, precaución, alimento, derivada, alérgeno, este, esta, estos, un, una, en, por, para, como,
       su, sus, se, es, que, más, menos, otro, otra, incluye, incluida, incluido, incluyendo, proveniente, obtenido,
       elaborado, hecho, partir, naturalmente, presente, máximo, mínimo, máx, mín, equivalente, propia, propio, procedente, cantidad, cada, ufc, aprox, total, g, gr, kg, mg, mcg, ug, ml, l, ppm, ui,
-      b, c, d, k, i, ii, iii, iv, fcf, ci, mono, di, tri, beta, ins, fenilalanina`,
+      b, c, d, k, i, ii, iii, iv, fcf, ci, mono, di, tri, beta, ins, fenilalanina, phenylalanine, humedad, fragmento, uno, dos, cualquiera`,
   },
   {
     kind: 'descriptor',
@@ -58,7 +58,7 @@ export const descriptors: VocabularyGroup[] = [
   {
     // Real words that are one edit away from a term with a finding, and must not be corrected to it.
     kind: 'descriptor',
-    phrases: `pesado, pecado, nueva, nueve, sueño, suelo, cartagena, amigo, centena, salón, cámara,
+    phrases: `pesado, pecado, manual, salido, nueva, nueve, sueño, suelo, cartagena, amigo, centena, salón, cámara,
       castaño, cebado, celada, salvador, salvaje, caballo, cabaña, consumo, conserva, aporte, alcalina, alcalino, alanina,
       lisina, cistina, betaína, cromato, mano, manta, mini, maná,  soda, joya, búlgaro, 
       helada, maría, jardín, valores, núñez, pescador, better, batter, bitter, cheap, wheel, heat, what, mild, mill, silk, dish, daily, diary`,

@@ -45,7 +45,7 @@ export const grammar: VocabularyGroup[] = [
   },
   {
     kind: 'traceMarker',
-    phrases: `trazas, contener, traces, trasas, vestigios, contaminación cruzada, contacto cruzado, posible presencia,
+    phrases: `trazas, contener, traces, trasas, vestigios, indicios, rastros, contaminación cruzada, contacto cruzado, posible presencia,
       ${combinePhrases('no, no es, no está, no se garantiza, no se garantiza que sea', 'libre de')}, not free,
       alérgicos a, alérgicos al,
       ${combinePhrases('puede, pueden, podría, podrían, pudiera', 'contener, tener, presentar, incluir, llegar a contener, contiene')},

@@ -23,7 +23,7 @@ export const plantFoods: VocabularyGroup[] = [
       repollo/col/cabbage, kale, brócoli/broccoli, coliflor/cauliflower, pepino/pepinillo/cucumber,
       calabaza/ahuyama/auyama/zapallo/pumpkin/squash, calabacín/zucchini, berenjena/eggplant, alcachofa/artichoke,
       espárrago/asparagus, palmito, rábano/radish, nabo, rúgula/rúcula, berro, pimiento/morrón, nopal, chayote, guatila,
-      ají/chile/chili/chilli, jalapeño, habanero, chipotle, guajillo, serrano, poblano, pasilla, rocoto, cayena/cayenne,
+      capsicum, ají/chile/chili/chilli, jalapeño, habanero, chipotle, guajillo, serrano, poblano, pasilla, rocoto, cayena/cayenne,
       papa/patata/potato, yuca/mandioca/cassava, batata/camote, ñame, arracacha, malanga, cubio, yacón, maca, jícama,
       champiñón/hongo/seta/mushroom, orellana, shiitake, trufa/truffle, alga/seaweed/nori/kelp, espirulina/spirulina,
       chlorella, sábila/aloe/aloe vera, achicoria/chicory, alcaparra/caper, alfalfa, bambú, caña/cane, konjac`,

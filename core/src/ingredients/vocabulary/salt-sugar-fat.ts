@@ -18,7 +18,7 @@ export const saltSugarFat: VocabularyGroup[] = [
     kind: 'processed',
     adds: ['sugar'],
     phrases: `jarabe/sirope/syrup, almíbar, glucosa/glucose, dextrosa/dextrose, fructosa/fructose/fructuosa/levulosa,
-      maltosa/maltose, galactosa, trehalosa, isomaltulosa, jmaf, agave, maple/arce, ${combinePhrases('miel de', 'agave, maple, arce, maíz, yacón')},
+      maltosa/maltose, galactosa, trehalosa, isomaltulosa/palatinose, cocada, jmaf, agave, maple/arce, ${combinePhrases('miel de', 'agave, maple, arce, maíz, yacón')},
       azucarado/azucarada/endulzado/endulzada/sweetened, caramelizado/caramelizada/garapiñado, confitado/confitada/candied,
       cristalizado/cristalizada, glaseado/glaseada, mermelada/jam/confitura, jalea/jelly, bocadillo, con dulce,
       néctar, masmelo/malvavisco/marshmallow, fondant, grajea/gragea, candy, confite, jugo de caña/cane juice/guarapo,
