@@ -6,6 +6,11 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// Animations end at once; a repeating one would otherwise run a frame for every millisecond of a test.
+jest.mock('react-native-reanimated', () => ({
+  ...require('react-native-reanimated/mock'),
+  useReducedMotion: () => false,
+}));
 jest.mock('expo-camera', () => require('./fakeCamera').expoCameraMock);
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
