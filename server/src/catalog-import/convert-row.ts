@@ -89,8 +89,9 @@ function buildRecord(row: ExportRow, barcode: string): ProductRecord {
   const nutrients = convertNutrients(table, hasSweeteners);
   const isSoldByVolume = packageUnit === 'ml';
   const categoryId = detectCategory({ name, brand, categoryTags, nutrients, isSoldByVolume, getAnalysis });
-  const form = detectLiquid({
-    ...table,
+  const { isLiquid, preparation } = detectLiquid({
+    preparation: table.preparation,
+    isPerVolume: table.isPerVolume,
     categoryId,
     name,
     categoryTags,
@@ -109,10 +110,11 @@ function buildRecord(row: ExportRow, barcode: string): ProductRecord {
     brand,
     categoryId,
     quantity,
-    servingSize: serving?.unit === (form.isLiquid ? 'ml' : 'g') ? serving.amount : null,
+    servingSize: serving?.unit === (isLiquid ? 'ml' : 'g') ? serving.amount : null,
     imageUrl: null,
-    ...form,
-    nutrients: discardAtypicalNutrients(nutrients, { categoryId, ...form }),
+    isLiquid,
+    preparation,
+    nutrients: discardAtypicalNutrients(nutrients, { categoryId, isLiquid, preparation }),
     ingredientsText,
     hasUnmoderatedIngredients: false,
     declaredTags,

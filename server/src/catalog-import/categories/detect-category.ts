@@ -57,7 +57,7 @@ export function detectCategory(evidence: CategoryEvidence): LeafCategoryId | nul
   if (categoryId === 'alcoholicDrinks' && namesNoAlcohol(words)) return null;
   const isTagged = categoryId === (specificId ?? broadId);
   const ownWords = words.filter((word) => !brandWords.includes(word));
-  return confirmPlainFood(categoryId, { ...evidence, words: ownWords, isTagged });
+  return confirmPlainFood(categoryId, evidence, { words: ownWords, isTagged });
 }
 
 /** A tag is the more precise within a parent category. Across parents the tag is usually the wrong one. */
@@ -80,19 +80,20 @@ function correctPhysicalForm(categoryId: LeafCategoryId, evidence: CategoryEvide
  */
 function confirmPlainFood(
   categoryId: LeafCategoryId,
-  evidence: CategoryEvidence & { words: string[]; isTagged: boolean },
+  evidence: CategoryEvidence,
+  { words, isTagged }: { words: string[]; isTagged: boolean },
 ): LeafCategoryId | null {
   const rule = plainFoodRules[categoryId];
   if (!rule) return categoryId;
 
-  const { words, nutrients } = evidence;
+  const { nutrients } = evidence;
   const analysis = evidence.getAnalysis();
   const hasAdditions = rule.processedCategoryId && analysis && hasAddedSugarOrSalt(analysis);
   if (hasAdditions || namesAddition(words)) return rule.processedCategoryId ?? null;
 
   const isFoodWord = (word: string) => foodWordsByCategory.get(categoryId)?.has(word) ?? false;
   const hasPlainName = words.every((word) => isFoodWord(word) || neutralWordSet.has(word));
-  const isTagConfirmed = evidence.isTagged && (words.some(isFoodWord) || nutrients.energyKcal !== null);
+  const isTagConfirmed = isTagged && (words.some(isFoodWord) || nutrients.energyKcal !== null);
   // Zeros describe a sweetened water as well as a plain one.
   const isMeasured =
     nutrients.energyKcal !== 0 && nutrientKeys.every((key) => !rule.ranges[key] || nutrients[key] !== null);

@@ -9,7 +9,7 @@ export function splitWords(text: string): string[] {
       .replace(/\p{M}/gu, '')
       .toLowerCase()
       .match(/[a-z]+/g) ?? [];
-  return words.map((word) => (word.length > 3 ? word.replace(/e?s?$/, '') : word));
+  return words.map((word) => (word.length > 3 ? word.replace(/es?$|s$/, '') : word));
 }
 
 export function parsePhrases(list: PhraseList): string[] {

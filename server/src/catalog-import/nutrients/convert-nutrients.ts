@@ -8,6 +8,7 @@ import {
   convertSaltGramsToSodiumMg,
   maxNutrientAmounts,
   removeFloatError,
+  unknownNutrientAmounts,
   type NutrientAmounts,
   type NutrientKey,
 } from '@pilas/core/nutrients';
@@ -86,24 +87,37 @@ function matchesMacronutrients(
   amounts: NutrientAmounts,
   hasSweeteners: boolean,
 ): boolean {
-  const findExpectedKcal = (overrides: Partial<NutrientAmounts>) =>
-    findPlausibilityWarnings({ ...amounts, energyKcal, ...overrides }).find(
-      ({ code }) => code === 'energyMismatch',
-    )?.referenceAmount ?? energyKcal;
-
   const { totalFatG, satFatG, carbohydratesG, sugarsG, proteinG } = amounts;
   const fiberG = amounts.fiberG ?? 0;
   const digestibleG = hasSweeteners || carbohydratesG === null ? (sugarsG ?? 0) : carbohydratesG - fiberG;
-  const minKcal = findExpectedKcal({
+  const minKcal = findExpectedKcal(energyKcal, {
     totalFatG: totalFatG ?? satFatG ?? 0,
     carbohydratesG: Math.max(0, digestibleG),
     proteinG: proteinG ?? 0,
   });
   // European labels exclude fiber, which has 2 kcal/g, from the carbohydrates.
-  const maxKcal = findExpectedKcal({
+  const maxKcal = findExpectedKcal(energyKcal, {
+    totalFatG,
+    proteinG,
     carbohydratesG: carbohydratesG === null ? null : carbohydratesG + fiberG / 2,
   });
   return minKcal <= energyKcal && energyKcal <= maxKcal;
+}
+
+/** Returns `energyKcal` if it is within the tolerance of `macronutrients`, and their energy otherwise. */
+function findExpectedKcal(
+  energyKcal: number,
+  macronutrients: Pick<NutrientAmounts, 'totalFatG' | 'carbohydratesG' | 'proteinG'>,
+): number {
+  const { totalFatG, carbohydratesG, proteinG } = macronutrients;
+  const warnings = findPlausibilityWarnings({
+    ...unknownNutrientAmounts,
+    energyKcal,
+    totalFatG,
+    carbohydratesG,
+    proteinG,
+  });
+  return warnings.find(({ code }) => code === 'energyMismatch')?.referenceAmount ?? energyKcal;
 }
 
 function findContradictedKeys(amounts: NutrientAmounts): NutrientKey[] {
