@@ -17,6 +17,7 @@ async function openProxiedApi() {
   const proxy = await startDatabaseProxy(database.url);
   const pool = createPool(proxy.url, { maxConnections: 3, statementTimeoutMs: 1000 });
   const api = await createTestServer(database, { pool });
+  await api.server.ready();
   onTestFinished(async () => {
     await api.close();
     await proxy.close();
