@@ -4,6 +4,17 @@ const identifier = 'co.pilas.app';
 const brandBackground = '#1b1330';
 const cameraPermission = 'Pilas usa la cámara para leer códigos de barras y fotografiar etiquetas.';
 
+/** The union of the PrivacyInfo.xcprivacy files of React Native and the Expo modules. */
+const accessedApiReasons = {
+  DiskSpace: ['E174.1', '85F4.1'],
+  FileTimestamp: ['0A2A.1', '3B52.1', 'C617.1'],
+  SystemBootTime: ['35F9.1'],
+  UserDefaults: ['CA92.1'],
+};
+
+/** A contribution is stored with the install's ID. A shared health profile only passes through to the model. */
+const isDataLinkedToInstall = { DeviceID: true, PhotosorVideos: true, OtherUserContent: true, Health: false };
+
 const config: ExpoConfig = {
   name: 'Pilas',
   slug: 'pilas',
@@ -16,7 +27,24 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: identifier,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleDevelopmentRegion: 'es', CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleDevelopmentRegion: 'es',
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: Object.entries(accessedApiReasons).map(([category, reasons]) => ({
+        NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+        NSPrivacyAccessedAPITypeReasons: reasons,
+      })),
+      NSPrivacyCollectedDataTypes: Object.entries(isDataLinkedToInstall).map(([dataType, isLinked]) => ({
+        NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${dataType}`,
+        NSPrivacyCollectedDataTypeLinked: isLinked,
+        NSPrivacyCollectedDataTypeTracking: false,
+        NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAppFunctionality'],
+      })),
+    },
   },
   android: {
     package: identifier,

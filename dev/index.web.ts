@@ -1,5 +1,6 @@
 // The entry point of the browser preview, which end-to-end tests and screenshots also run.
 import { createDeviceServices } from '@pilas/app/src/services/createDeviceServices';
+import type { AppServices } from '@pilas/app/src/services/types';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { getApiUrl } from './api-url.ts';
@@ -10,6 +11,13 @@ import { emulateFontScale } from './browser/font-scale.ts';
 import { browserPhotoFiles } from './browser/photo-files.ts';
 import { readPreviewOptions } from './browser/preview-options.ts';
 import { DevApp } from './dev-app.tsx';
+
+declare global {
+  interface Window {
+    /** Lets tests, screenshots and benchmarks write History rows that would take days to scan. */
+    openLocalDatabase: AppServices['openDatabase'];
+  }
+}
 
 const { apiUrl, fontScale, hasBillingControl } = readPreviewOptions();
 prepareBarcodeDecoder();
@@ -23,5 +31,6 @@ const services = {
   photoFiles: browserPhotoFiles,
 };
 window.fakeBilling = services.billing;
+window.openLocalDatabase = services.openDatabase;
 
 registerRootComponent(() => createElement(DevApp, { services, hasBillingControl }));

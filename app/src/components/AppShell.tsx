@@ -1,5 +1,6 @@
+import { analyzeIngredients } from '@pilas/core/ingredients';
 import { useLocales } from 'expo-localization';
-import { useLayoutEffect } from 'react';
+import { useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '../hooks/useAppContext';
 import { useSettings } from '../hooks/useSettings';
@@ -9,6 +10,8 @@ import { RootNavigator } from '../navigation/RootNavigator';
 import { ThemePreferenceContext } from '../theme';
 import { SnackbarProvider } from './ui';
 
+const analyzerWarmUpDelayMs = 500;
+
 /** Applies the stored theme and language around the navigator. */
 export function AppShell({ onReady }: { onReady: () => void }) {
   const { services } = useAppContext();
@@ -17,6 +20,12 @@ export function AppShell({ onReady }: { onReady: () => void }) {
   const systemLanguage = selectLanguage(useLocales());
   const language = settings.language === 'system' ? systemLanguage : settings.language;
   useEntitlementRefresh();
+
+  // The first analysis builds the analyzer's lexicon. Running one now keeps that cost out of the first scan.
+  useEffect(() => {
+    const timeoutId = setTimeout(() => analyzeIngredients(''), analyzerWarmUpDelayMs);
+    return () => clearTimeout(timeoutId);
+  }, []);
 
   useLayoutEffect(() => {
     if (i18n.language !== language) void i18n.changeLanguage(language);

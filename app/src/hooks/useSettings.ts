@@ -8,8 +8,12 @@ export function useSettings(): Settings {
   return useSuspenseQuery({ queryKey: settingsQueryKey, queryFn: () => readSettings(database) }).data;
 }
 
-/** Returns a function that applies `changes` on screen at once and then stores them. */
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {
+  return useSettingsMutation().mutate;
+}
+
+/** Applies the changes on screen at once and then stores them. */
+export function useSettingsMutation() {
   const { database } = useAppContext();
   const queryClient = useQueryClient();
   return useMutation({
@@ -21,10 +25,10 @@ export function useUpdateSettings(): (changes: Partial<Settings>) => void {
       );
     },
     mutationFn: (changes) => database.runTransaction((transaction) => writeSettings(transaction, changes)),
-    onSettled: async () => {
+    onSettled: () => {
       // Reading after an earlier write would revert a later change on screen until it is stored.
       const isLastWrite = queryClient.isMutating({ mutationKey: settingsQueryKey }) === 1;
       if (isLastWrite) void queryClient.invalidateQueries({ queryKey: settingsQueryKey });
     },
-  }).mutate;
+  });
 }

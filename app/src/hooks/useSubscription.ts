@@ -3,7 +3,7 @@ import { useCallback, useEffect, useSyncExternalStore } from 'react';
 import type { Entitlement } from '../services/billing';
 import { useAppContext } from './useAppContext';
 import { subscribeToAppState, useIsForeground } from './useIsForeground';
-import { useSettings, useUpdateSettings } from './useSettings';
+import { useSettings, useSettingsMutation } from './useSettings';
 
 /** The clock is read again on every render and on each return to the foreground. */
 export function useIsSubscriber(): boolean {
@@ -11,8 +11,9 @@ export function useIsSubscriber(): boolean {
   return useSyncExternalStore(subscribeToAppState, () => isEntitlementCurrent(settings, Date.now()));
 }
 
-export function useSaveEntitlement(): (entitlement: Entitlement) => void {
-  const updateSettings = useUpdateSettings();
+/** The returned function resolves once the entitlement is stored, where the quota reads it. */
+export function useSaveEntitlement(): (entitlement: Entitlement) => Promise<void> {
+  const updateSettings = useSettingsMutation().mutateAsync;
   return useCallback(
     ({ isActive, managementUrl }) =>
       updateSettings({
@@ -33,6 +34,9 @@ export function useEntitlementRefresh(): void {
   useEffect(() => {
     if (!isForeground) return;
     // A failed check keeps the cached entitlement, which expires after 7 days.
-    billing.getEntitlement().then(saveEntitlement, () => undefined);
+    billing
+      .getEntitlement()
+      .then(saveEntitlement)
+      .catch(() => undefined);
   }, [billing, isForeground, saveEntitlement]);
 }

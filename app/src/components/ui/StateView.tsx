@@ -11,12 +11,15 @@ interface Props {
   children?: ReactNode;
 }
 
-/** An onboarding, empty or error state: an illustration, one sentence and one action. */
+/** Below this height, a full-size illustration would push the action off the screen. */
+const compactWindowHeight = 660;
+
+/** An empty, locked or error state: an illustration, one sentence and one action. */
 export function StateView({ scene, title, message, children }: Props) {
   const { height } = useWindowDimensions();
   return (
     <View style={styles.container}>
-      <SceneArt name={scene} size={Math.min(220, height * 0.25)} />
+      <SceneArt name={scene} size={height < compactWindowHeight ? 104 : Math.min(220, height * 0.25)} />
       <AppText role="heading" variant="title" isCentered>
         {title}
       </AppText>
