@@ -1,1 +1,48 @@
-export const paywall = {};
+export const paywall = {
+  reasons: {
+    quota: { title: 'Escanea todo tu mercado', message: 'Ya usaste tu escaneo gratis.' },
+    comparison: { title: 'Compara y elige mejor', message: 'Un producto nuevo cuenta como un escaneo.' },
+    assistant: { title: 'Resuelve tus dudas', message: 'El asistente viene con la suscripción.' },
+    alerts: { title: 'Alertas a tu medida', message: 'Te avisamos de lo que quieres evitar.' },
+    search: { title: 'Busca sin escanear', message: 'Arma tu mercado desde la casa.' },
+    upgrade: { title: 'Escanea todo tu mercado', message: 'Todo Pilas, sin cuentas ni publicidad.' },
+  },
+  benefits: {
+    scans: 'Escaneos ilimitados',
+    alerts: 'Alertas de alergias, dietas y salud',
+    search: 'Búsqueda por nombre o marca',
+    assistant: 'Asistente de nutrición',
+  },
+  incomplete: {
+    title: 'A este producto le faltan datos',
+    message: 'Aún no tiene puntaje. Tómale tres fotos y míralo sin pagar.',
+    action: 'Completarlo gratis',
+  },
+  choosePlan: 'Elige un plan',
+  plans: {
+    monthly: { name: 'Mensual', period: 'al mes', action: 'Suscribirme por {{price}} al mes' },
+    annual: { name: 'Anual', period: 'al año', action: 'Suscribirme por {{price}} al año' },
+  },
+  saving: 'Ahorras {{percent}} %',
+  loadingPlans: 'Consultando precios',
+  unavailable: {
+    title: 'La tienda no está disponible',
+    message: 'No pudimos cargar los planes. Revisa tu conexión o vuelve más tarde.',
+  },
+  progress: { purchase: 'Esperando a la tienda', restore: 'Buscando tu suscripción' },
+  outcomes: {
+    purchased: '¡Listo! Tu suscripción está activa.',
+    restored: 'Recuperamos tu suscripción.',
+    pending: 'Tu pago está pendiente. La suscripción se activa cuando la tienda lo confirme.',
+    cancelled: 'Cancelaste la compra. No se hizo ningún cobro.',
+    refused: 'La tienda rechazó el pago. Revisa tu medio de pago e intenta de nuevo.',
+    purchaseFailed: 'No pudimos confirmar la compra. Si ves un cobro, toca «Restaurar compras».',
+    nothingToRestore: 'No hay una suscripción activa en tu cuenta de la tienda.',
+    restoreFailed: 'No pudimos conectar con la tienda. Intenta de nuevo.',
+  },
+  renewalTerms: 'Se renueva automáticamente. Cancela cuando quieras.',
+  restore: 'Restaurar compras',
+  terms: 'Términos',
+  privacy: 'Privacidad',
+  seePlans: 'Ver planes',
+};

@@ -1,1 +1,62 @@
-export const profile = {};
+export const profile = {
+  title: 'Perfil y alertas',
+  introduction: 'Elige qué quieres evitar y te avisamos en cada producto. Se guarda solo en tu teléfono.',
+  caution: 'Que no salga una alerta no garantiza nada: las recetas cambian. Lee siempre el empaque.',
+  groups: {
+    allergens: { title: 'Alergias', description: 'También avisamos si la etiqueta declara trazas.' },
+    diets: { title: 'Dietas', description: 'Avisamos cuando el producto tiene:' },
+    conditions: { title: 'Condiciones de salud', description: 'Avisamos cuando el producto tiene:' },
+    avoidedIngredients: {
+      title: 'Ingredientes que evitas',
+      description: 'Agrega tus propias palabras y las buscamos en la lista de ingredientes.',
+    },
+  },
+  triggers: {
+    gluten: 'Trigo, cebada, centeno, avena, malta',
+    milk: 'Leche, suero, caseína, queso, mantequilla',
+    egg: 'Huevo, clara, yema, albúmina',
+    peanut: 'Maní o cacahuate, y sus derivados',
+    treeNuts: 'Almendra, nuez, marañón, avellana',
+    soy: 'Soya, su lecitina, tofu',
+    fish: 'Atún, sardina, anchoa y otros pescados',
+    shellfish: 'Camarón, cangrejo, calamar, almeja',
+    sesame: 'Ajonjolí o sésamo, tahini',
+    sulfites: 'Sulfitos y metabisulfitos (E220 a E228)',
+    vegan: 'Ingredientes de origen animal, incluidos leche, huevo y miel',
+    vegetarian: 'Carne, pescado, gelatina, cuajo o carmín',
+    lowSodium: 'Más de {{solid}} mg de sodio por 100 g o ml',
+    lowSugar: 'Más de {{solid}} g de azúcares por 100 g, o de {{liquid}} g por 100 ml',
+    keto: 'Más de {{solid}} g de carbohidratos por 100 g, o de {{liquid}} g por 100 ml',
+    diabetes: 'Sello de azúcares o de edulcorantes, o mucho azúcar si está exento de sellos',
+    hypertension: 'Sello de sodio, o mucho sodio si está exento de sellos',
+    highCholesterol: 'Sello de grasas saturadas o trans, o mucha grasa saturada si está exento de sellos',
+    celiac: 'Gluten o trazas de gluten',
+  },
+  avoided: {
+    add: 'Agregar un ingrediente',
+    sheetTitle: 'Evitar un ingrediente',
+    label: 'Ingrediente o aditivo',
+    placeholder: 'Por ejemplo, jengibre',
+    hint: 'Uno a la vez, como aparece en las etiquetas.',
+    submit: 'Agregar',
+    remove: 'Quitar {{term}}',
+    knownAdditive: 'Aditivo {{code}}: {{name}}. También buscamos sus otros nombres.',
+    listFull: 'Llegaste al máximo de {{maxCount}}. Quita uno para agregar otro.',
+    errors: {
+      empty: 'Escribe el nombre de un ingrediente.',
+      tooLong: 'Usa máximo {{maxLength}} caracteres.',
+      unmatchable: 'Escribe solo el nombre de un ingrediente, como «jengibre».',
+      duplicate: 'Ya está en tu lista como «{{existingTerm}}».',
+    },
+  },
+  locked: {
+    title: 'Alertas a tu medida',
+    message: 'Con la suscripción te avisamos si un producto choca con tus alergias, tu dieta o tu salud.',
+  },
+  inactive: {
+    title: 'Tus alertas están apagadas',
+    message:
+      'Tu suscripción no está activa, así que no revisamos ningún producto por ti. Tu perfil sigue guardado.',
+    action: 'Reactivar mis alertas',
+  },
+};
