@@ -1,5 +1,54 @@
-import { Screen, ScreenHeader } from '../components/ui';
+import { classifyBarcode } from '@pilas/core/barcode';
+import { useTranslation } from 'react-i18next';
+import { BarcodeLabel } from '../components/contribute/BarcodeLabel';
+import { Button, Notice, Screen, ScreenHeader, StateView, TextButton } from '../components/ui';
+import { useDraft } from '../hooks/useDrafts';
+import { useOpenPublishedProduct } from '../hooks/useOpenPublishedProduct';
+import { describeDraftStatus } from '../i18n/describeDraft';
+import type { ScreenProps } from '../navigation/routes';
 
-export function NotFoundScreen() {
-  return <Screen header={<ScreenHeader />}>{null}</Screen>;
+export function NotFoundScreen({ navigation, route }: ScreenProps<'NotFound'>) {
+  const { barcode } = route.params;
+  const { t } = useTranslation();
+  const kind = classifyBarcode(barcode);
+  const draft = useDraft(barcode);
+  useOpenPublishedProduct(draft);
+
+  const scanAnother = {
+    label: t('contribute.notFound.scanAnother'),
+    onPress: () => navigation.popTo('Tabs', { screen: 'Scanner' }),
+  };
+  const footer =
+    kind === 'product' ? (
+      <>
+        <Button
+          icon={draft ? undefined : 'camera'}
+          label={draft ? t('contribute.notFound.resume') : t('contribute.notFound.add')}
+          onPress={() => navigation.navigate('Contribute', { barcode, mode: 'add' })}
+        />
+        <TextButton {...scanAnother} />
+      </>
+    ) : (
+      <Button {...scanAnother} />
+    );
+
+  return (
+    <Screen header={<ScreenHeader />} footer={footer}>
+      <StateView
+        scene={kind === 'product' ? 'notFound' : 'storeCode'}
+        title={t(`contribute.notFound.${kind}.title`)}
+        message={t(`contribute.notFound.${kind}.message`)}
+      >
+        <BarcodeLabel barcode={barcode} />
+      </StateView>
+      {draft && (
+        <Notice
+          icon="document-text-outline"
+          color={draft.failure ? 'warning' : 'selected'}
+          title={describeDraftStatus(t, draft)}
+          message={draft.failure ? t(`contribute.failures.${draft.failure}.message`) : undefined}
+        />
+      )}
+    </Screen>
+  );
 }
