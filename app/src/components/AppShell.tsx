@@ -8,6 +8,7 @@ import { useEntitlementRefresh } from '../hooks/useSubscription';
 import { selectLanguage } from '../i18n/createI18n';
 import { RootNavigator } from '../navigation/RootNavigator';
 import { ThemePreferenceContext } from '../theme';
+import { DraftSender } from './contribute/DraftSender';
 import { SnackbarProvider } from './ui';
 
 const analyzerWarmUpDelayMs = 500;
@@ -38,6 +39,7 @@ export function AppShell({ onReady }: { onReady: () => void }) {
   return (
     <ThemePreferenceContext value={settings.theme}>
       <SnackbarProvider>
+        <DraftSender />
         <RootNavigator onReady={onReady} />
       </SnackbarProvider>
     </ThemePreferenceContext>
