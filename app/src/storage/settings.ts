@@ -18,6 +18,7 @@ const settingsSchema = z.object({
   photoConsentAccepted: z.boolean().default(false),
   assistantNoticeAccepted: z.boolean().default(false),
   sharesProfileWithAssistant: z.boolean().default(false),
+  assistantQuota: z.object({ remainingCount: z.int(), resetsAt: z.number() }).nullable().default(null),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
