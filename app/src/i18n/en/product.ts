@@ -163,7 +163,7 @@ export const product: typeof spanish = {
     },
     notAssessed:
       'We have no evidence on this additive. It costs no points, but that does not rule out a risk.',
-    source: 'Source',
+    source: 'Source: {{source}}',
     editorialNote:
       'This level is our own reading of public evidence, not an official rating. It ignores the amount, which labels do not state.',
   },

@@ -160,7 +160,7 @@ export const product = {
       notAssessed: 'Sin evaluar',
     },
     notAssessed: 'No tenemos evidencia sobre este aditivo. No resta puntos, pero eso no descarta un riesgo.',
-    source: 'Fuente',
+    source: 'Fuente: {{source}}',
     editorialNote:
       'Este nivel es nuestra propia lectura de la evidencia pública, no una calificación oficial. No tiene en cuenta la cantidad, que las etiquetas no dicen.',
   },

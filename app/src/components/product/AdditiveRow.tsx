@@ -1,0 +1,36 @@
+import type { ListedAdditive } from '@pilas/core/explanation';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useLanguage } from '../../hooks/useLocale';
+import { AppText, Icon, Touchable } from '../ui';
+import { AdditiveRiskBadge } from './AdditiveRiskBadge';
+import { describeAdditive } from './describeAdditive';
+
+export function AdditiveRow({ additive, onPress }: { additive: ListedAdditive; onPress: () => void }) {
+  const { t } = useTranslation();
+  const { name, subtitle } = describeAdditive(t, useLanguage(), additive);
+
+  return (
+    <Touchable
+      aria-label={[name, additive.code, t(`product.additives.riskTitles.${additive.risk}`)].join(', ')}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <AppText variant="label">{name}</AppText>
+          <AppText variant="secondary">{subtitle}</AppText>
+        </View>
+        <AdditiveRiskBadge risk={additive.risk} />
+      </View>
+      <Icon name="chevron-forward" size={18} color="textSecondary" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  // The badge moves below a name that leaves no room for it.
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
+  text: { flexGrow: 1, flexShrink: 1 },
+});
