@@ -28,6 +28,17 @@ describe('convertTranscription', () => {
     expect(extracted.nutrients[key]).toBe(expectedAmount);
   });
 
+  it('leaves a bound in the serving column unknown', () => {
+    const cells = [
+      buildCell('energyKcal', '20', 'kcal', 'perServing'),
+      buildCell('sugarsG', '<0,5', 'g', 'perServing'),
+    ];
+
+    const { extracted } = convert({ cells, servingSize: { value: '5', unit: 'g' } });
+
+    expect(extracted.nutrients).toMatchObject({ energyKcal: 400, sugarsG: null });
+  });
+
   it('prefers printed kcal to converted kJ', () => {
     const cells = [buildCell('energyKcal', '398', 'kcal'), buildCell('energyKcal', '1674', 'kJ')];
 

@@ -88,10 +88,14 @@ function isDerived({ nutrient, unit }: TableCell): boolean {
   return nutrient === 'salt' || unit === 'kJ';
 }
 
-/** A bound such as "<0,5 g" is zero when it is negligible, and unknown otherwise. */
+/**
+ * A bound such as "<0,5 g" is zero when it is negligible in 100 g or ml, and unknown otherwise.
+ * In a serving of 5 g, the same bound would allow 10 g in 100 g.
+ */
 function readCell(cell: TableCell): number | null {
   const bound = /^\s*<(.*)$/.exec(cell.value ?? '')?.[1];
   if (bound === undefined) return readAmount(cell);
+  if (cell.column === 'perServing') return null;
   const maxAmount = readAmount({ ...cell, value: bound });
   const negligibleAmount = negligibleAmounts[getNutrientKey(cell)] ?? defaultNegligibleAmountG;
   return maxAmount !== null && maxAmount <= negligibleAmount ? 0 : null;
