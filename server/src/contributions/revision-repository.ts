@@ -42,13 +42,18 @@ export async function findVisibleRecord(database: Queryable, barcode: string): P
   return record?.status === 'rejected' ? null : record;
 }
 
+/** Returns the first of `revisions` that holds no unmoderated value. */
+export function findTrustedRevision(revisions: Revision[]): Revision | undefined {
+  return revisions.find(({ cause }) => cause !== 'contribution');
+}
+
 /** Returns the product as it would be without its pending contributions, or null if it would not exist. */
 export async function findTrustedRecord(database: Queryable, barcode: string): Promise<ProductRecord | null> {
   const current = await findVisibleRecord(database, barcode);
   if (!current || !isUnmoderated(current)) return current;
   const revisions = await listRevisions(database, barcode);
   if (revisions.length === 0) return current;
-  const trusted = revisions.find(({ cause }) => cause !== 'contribution')?.record;
+  const trusted = findTrustedRevision(revisions)?.record;
   return trusted && trusted.status !== 'rejected' ? trusted : null;
 }
 

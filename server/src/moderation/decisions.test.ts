@@ -11,6 +11,7 @@ import {
   blockInstall,
   editProduct,
   rejectContribution,
+  removeProduct,
   restoreRevision,
 } from './decisions.ts';
 
@@ -105,6 +106,24 @@ describe('rejectContribution', () => {
 
     expect((await otherInstall.getProduct(barcode)).status).toBe(404);
     expect((await fetch(new URL(body.imageUrl, baseUrl))).status).toBe(404);
+  });
+
+  it('lets an import replace a rejected new product', async () => {
+    await rejectContribution(pool, (await contributor.contribute(barcode)).id);
+
+    await importProducts(pool, [catalogRecord]);
+
+    expect(await findProductRecord(pool, barcode)).toEqual(catalogRecord);
+  });
+
+  it('keeps an import from restoring a product that a moderator had removed', async () => {
+    await saveProduct(pool, catalogRecord);
+    await removeProduct(pool, barcode);
+    await rejectContribution(pool, (await contributor.contribute(barcode)).id);
+
+    await importProducts(pool, [catalogRecord]);
+
+    expect((await otherInstall.getProduct(barcode)).status).toBe(404);
   });
 
   it('frees the barcode, and the next product inherits nothing', async () => {

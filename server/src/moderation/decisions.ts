@@ -12,6 +12,7 @@ import {
 import { applyAllFields, fillUnknownFields } from '../contributions/product-changes.ts';
 import {
   findTrustedRecord,
+  findTrustedRevision,
   findVisibleRecord,
   listRevisions,
   saveRevision,
@@ -36,8 +37,9 @@ export async function getPendingContribution(
   if (!contribution || !submittedDraft || !submittedAt) {
     throw new HttpError(404, 'notFound', 'No submitted contribution has this id');
   }
-  if (contribution.moderatedAt)
+  if (contribution.moderatedAt) {
     throw new HttpError(409, 'alreadyModerated', 'The contribution is not pending');
+  }
   return { ...contribution, submittedDraft, submittedAt };
 }
 
@@ -92,8 +94,9 @@ export function editProduct(pool: pg.Pool, barcode: string, edit: RecordEdit): P
 
 export function removeProduct(pool: pg.Pool, barcode: string): Promise<void> {
   return withBarcodeLock(pool, barcode, async (client) => {
-    await getEditableRecord(client, barcode);
-    await rebuildProduct(client, barcode, null, 'removal');
+    const record = await getEditableRecord(client, barcode);
+    if (record.status === 'rejected') return;
+    await saveRevision(client, { ...markApproved(record), status: 'rejected' }, 'removal');
   });
 }
 
@@ -117,6 +120,12 @@ function markApproved(record: ProductRecord): ProductRecord {
   return { ...record, hasUnmoderatedIngredients: false, moderatedAt: new Date().toISOString() };
 }
 
+/** An import may replace a rejected product, unless a moderator had removed the one before it. */
+async function markRejected(database: Queryable, record: ProductRecord): Promise<ProductRecord> {
+  const earlierRecord = findTrustedRevision(await listRevisions(database, record.barcode))?.record;
+  return { ...record, status: 'rejected', moderatedAt: earlierRecord?.moderatedAt ?? null };
+}
+
 /**
  * Stores `trusted`, or hides the product if it is null. The contributions that are still pending are then applied
  * again, so that they can be moderated in any order and stay unmoderated.
@@ -128,7 +137,7 @@ async function rebuildProduct(
   cause: RevisionCause,
 ): Promise<void> {
   const visible = await findVisibleRecord(database, barcode);
-  const next = trusted ?? (visible && { ...markApproved(visible), status: 'rejected' as const });
+  const next = trusted ?? (visible && (await markRejected(database, visible)));
   if (next && !isDeepStrictEqual(next, visible)) await saveRevision(database, next, cause);
 
   let current = trusted;

@@ -37,7 +37,11 @@ const upsertSql = `
 
 const incomingSql = 'incoming AS (SELECT * FROM json_populate_recordset(NULL::products, $1))';
 
-const isImportableSql = `(products.source = 'curated' AND products.moderated_at IS NULL AND products.status = 'published')`;
+/** An imported product that nobody has changed, or the hidden row that a rejected contribution leaves. */
+const isImportableSql = `(
+  products.moderated_at IS NULL
+  AND (products.source, products.status) IN (('curated', 'published'), ('community', 'rejected'))
+)`;
 
 /** Returns the product that the API shows, or null if it is unknown or rejected. */
 export async function findProductJson(database: Queryable, barcode: string): Promise<ProductJson | null> {
@@ -77,15 +81,6 @@ export async function saveProduct(database: Queryable, record: ProductRecord): P
   );
   if (!rows[0]) throw new Error('The product upsert returned no row');
   return JSON.parse(rows[0].json) as Product;
-}
-
-/** Sets the status to rejected, which removes the product from the API. Returns false if it is unknown. */
-export async function hideProduct(database: Queryable, barcode: string): Promise<boolean> {
-  const { rowCount } = await database.query(
-    `UPDATE products SET status = 'rejected', moderated_at = now(), updated_at = now() WHERE barcode = $1`,
-    [barcode],
-  );
-  return rowCount === 1;
 }
 
 /**
