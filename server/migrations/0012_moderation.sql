@@ -20,6 +20,12 @@ CREATE TABLE moderator_sessions (
   expires_at timestamptz NOT NULL
 );
 
+-- The addresses from which a moderator has recently signed in.
+CREATE TABLE moderator_addresses (
+  ip_address text PRIMARY KEY,
+  signed_in_at timestamptz NOT NULL DEFAULT now()
+);
+
 -- Sign-in attempts of the current window that have not succeeded.
 CREATE TABLE moderator_login_attempts (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,

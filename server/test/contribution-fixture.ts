@@ -64,6 +64,7 @@ export function setUpContributionFixture() {
       'blocked_installs',
       'daily_counters',
       'moderator_sessions',
+      'moderator_addresses',
       'moderator_login_attempts',
     ];
     await fixture.query(tables.map((table) => `DELETE FROM ${table}`).join(';'));

@@ -2,35 +2,19 @@ import { describe, expect, it } from 'vitest';
 import { createBarcode } from '../../test/build-product-record.ts';
 import { setUpContributionFixture } from '../../test/contribution-fixture.ts';
 import { createContributor } from '../../test/contributor.ts';
+import { moderatorPassword as password, openLogin } from '../../test/moderator.ts';
 import { attemptLimits, createSessions } from './sessions.ts';
 
 const fixture = setUpContributionFixture();
-const password = 'correct horse battery';
 
 function startServer(moderatorPassword = password) {
   return fixture.startServer({ config: { moderatorPassword } });
 }
 
-/** Opens the login page, and returns a client that keeps its cookies and its CSRF token. */
-async function openLogin(baseUrl) {
-  const cookies = [];
-  async function send(path, fields?, origin = baseUrl) {
-    const response = await fetch(`${origin}/moderation${path}`, {
-      method: fields ? 'POST' : 'GET',
-      body: fields && new URLSearchParams(fields),
-      headers: { cookie: cookies.map((cookie) => cookie.split(';')[0]).join('; ') },
-      redirect: 'manual',
-    });
-    cookies.push(...response.headers.getSetCookie());
-    return response;
+async function exhaustTotalLimit(sessions) {
+  for (let index = 0; index < attemptLimits.total; index++) {
+    await sessions.signIn('guess', `192.0.2.${index}`);
   }
-  const [, _csrf] = /name="_csrf" value="(.+?)"/.exec(await (await send('/login')).text());
-  return {
-    send,
-    cookies,
-    _csrf,
-    signIn: (candidate = password) => send('/login', { _csrf, password: candidate }),
-  };
 }
 
 describe('moderation access', () => {
@@ -108,10 +92,18 @@ describe('moderation access', () => {
     expect((await clients[0].signIn()).status).toBe(429);
   });
 
+  it("admits a moderator's known address while others are guessing", async () => {
+    const sessions = createSessions(fixture.database.pool, password);
+    await sessions.signIn(password, '192.0.2.200');
+
+    await exhaustTotalLimit(sessions);
+
+    expect((await sessions.signIn(password, '192.0.2.200')).status).toBe('signedIn');
+  });
+
   it('limits guesses from many addresses until the window passes', async () => {
     const sessions = createSessions(fixture.database.pool, password);
-    for (let index = 0; index < attemptLimits.total; index++)
-      await sessions.signIn('guess', `192.0.2.${index}`);
+    await exhaustTotalLimit(sessions);
 
     const duringWindow = await sessions.signIn(password, '192.0.2.200');
     await fixture.query(`UPDATE moderator_login_attempts SET attempted_at = now() - interval '16 minutes'`);

@@ -8,8 +8,12 @@ export type Sessions = ReturnType<typeof createSessions>;
 
 export const sessionSeconds = 12 * 60 * 60;
 
-/** The total also bounds guessing from many addresses. Open sessions are not affected by either limit. */
+/**
+ * The total bounds guessing from many addresses. It does not apply to an address from which a moderator has
+ * signed in within `knownAddressDays`, so that a stranger's guesses cannot lock the moderators out.
+ */
 export const attemptLimits = { windowMinutes: 15, perAddress: 5, total: 50 };
+const knownAddressDays = 30;
 
 /** Keeps sessions and failed attempts in PostgreSQL, so that every process shares them. */
 export function createSessions(pool: pg.Pool, password: string) {
@@ -19,11 +23,12 @@ export function createSessions(pool: pg.Pool, password: string) {
   return {
     async signIn(candidate: string, ipAddress: string): Promise<SignInResult> {
       if (!(await recordAttempt(pool, ipAddress))) return { status: 'tooManyAttempts' };
-      if (!timingSafeEqual(hashPassword(candidate), hashPassword(password)))
+      if (!timingSafeEqual(hashPassword(candidate), hashPassword(password))) {
         return { status: 'wrongPassword' };
+      }
 
       const token = randomBytes(32).toString('base64url');
-      await pool.query('DELETE FROM moderator_login_attempts WHERE ip_address = $1', [ipAddress]);
+      await recordSuccess(pool, ipAddress);
       await pool.query('DELETE FROM moderator_sessions WHERE expires_at < now()');
       await pool.query(
         'INSERT INTO moderator_sessions (token_hash, expires_at) VALUES ($1, now() + make_interval(secs => $2))',
@@ -59,12 +64,26 @@ function recordAttempt(pool: pg.Pool, ipAddress: string): Promise<boolean> {
       'DELETE FROM moderator_login_attempts WHERE attempted_at < now() - make_interval(mins => $1)',
       [attemptLimits.windowMinutes],
     );
+    await client.query(
+      'DELETE FROM moderator_addresses WHERE signed_in_at < now() - make_interval(days => $1)',
+      [knownAddressDays],
+    );
     const { rowCount } = await client.query(
       `INSERT INTO moderator_login_attempts (ip_address)
        SELECT $1 FROM moderator_login_attempts
-       HAVING count(*) FILTER (WHERE ip_address = $1) < $2 AND count(*) < $3`,
+       HAVING count(*) FILTER (WHERE ip_address = $1) < $2
+         AND (count(*) < $3 OR $1 IN (SELECT ip_address FROM moderator_addresses))`,
       [ipAddress, attemptLimits.perAddress, attemptLimits.total],
     );
     return rowCount === 1;
   });
+}
+
+async function recordSuccess(pool: pg.Pool, ipAddress: string): Promise<void> {
+  await pool.query('DELETE FROM moderator_login_attempts WHERE ip_address = $1', [ipAddress]);
+  await pool.query(
+    `INSERT INTO moderator_addresses (ip_address) VALUES ($1)
+     ON CONFLICT (ip_address) DO UPDATE SET signed_in_at = now()`,
+    [ipAddress],
+  );
 }
