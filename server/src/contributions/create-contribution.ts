@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { maxDailyContributionCount } from '@pilas/core/api';
-import type { FastifyBaseLogger } from 'fastify';
 import type pg from 'pg';
 import type { Queryable } from '../database/pool.ts';
 import { incrementDailyCount } from '../model/daily-counter.ts';
@@ -21,7 +20,6 @@ export interface UploadServices {
   pool: pg.Pool;
   photoStore: PhotoStore;
   queue: ExtractionQueue;
-  log: FastifyBaseLogger;
 }
 
 /** Far longer than a request can last, so that no running upload loses its photos. */
@@ -29,7 +27,7 @@ const orphanDelayHours = 1;
 
 /** Stores the photos, then commits the contribution with its job. A retry resumes the earlier upload. */
 export async function createContribution(
-  { pool, photoStore, queue, log }: UploadServices,
+  { pool, photoStore, queue }: UploadServices,
   installId: string,
   upload: Upload,
 ): Promise<Pick<Contribution, 'id' | 'status'>> {
@@ -43,10 +41,9 @@ export async function createContribution(
   await schedulePhotoDeletion(pool, [id], orphanDelayHours);
   try {
     await writePhotos(photoStore, id, upload.photos);
-  } catch (err) {
-    log.error({ err }, 'The photo store failed');
+  } catch (cause) {
     await discardPhotos();
-    throw new ContributionError('photoStoreUnavailable', 'The photos could not be stored');
+    throw new ContributionError('photoStoreUnavailable', 'The photos could not be stored', { cause });
   }
 
   try {

@@ -32,6 +32,6 @@ export async function registerContributions(server: HttpServer, options: Contrib
   });
 
   await server.register((scope: HttpServer) =>
-    registerContributionRoutes(scope, { pool, photoStore, queue, log }, uploadRateLimit),
+    registerContributionRoutes(scope, { pool, photoStore, queue }, uploadRateLimit),
   );
 }

@@ -192,6 +192,20 @@ describe('POST /contributions', () => {
   });
 });
 
+describe('GET /images/:id.jpg', () => {
+  it('answers 503 and logs the cause when the photo store fails', async () => {
+    const diskStore = createDiskPhotoStore(fixture.photoDirectory);
+    const photoStore = { ...diskStore, readPhoto: () => Promise.reject(new Error('Input/output error')) };
+    const contributor = createContributor(await fixture.startServer({ photoStore, extractor: undefined }));
+    const { imageUrl } = (await contributor.contribute(barcode)).body;
+
+    const { status, body } = await contributor.send(imageUrl);
+
+    expect([status, body.error.code]).toEqual([503, 'photoStoreUnavailable']);
+    expect(fixture.getLogText()).toContain('Input/output error');
+  });
+});
+
 describe('deleteExpiredData', () => {
   it('deletes an abandoned contribution and its photos after 7 days', async () => {
     const contributor = await startContributor();

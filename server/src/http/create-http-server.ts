@@ -17,6 +17,7 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import type { Config } from '../config.ts';
+import { sendClientError } from './client-error.ts';
 import { sendError } from './errors.ts';
 import { HttpError } from './http-error.ts';
 import { createLoggerOptions, PrivateLogController, type LogStream } from './logging.ts';
@@ -53,6 +54,7 @@ export async function createHttpServer(
     bodyLimit: maxBodyBytes,
     requestTimeout: requestTimeoutMs,
     frameworkErrors: sendError,
+    clientErrorHandler: sendClientError,
     // Fastify's own 503 lacks the error envelope. Requests on open connections are served until they close.
     return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();

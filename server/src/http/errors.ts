@@ -14,7 +14,7 @@ const codesByStatus: Record<number, string> = {
 };
 
 /** Classifies any error. The message of an unexpected one is not disclosed. */
-export function toHttpError(error: Error & Partial<FastifyError>): HttpError {
+function toHttpError(error: Error & Partial<FastifyError>): HttpError {
   if (error instanceof HttpError) return error;
   const { statusCode = 500, validation, message } = error;
   if (validation?.some(({ instancePath }) => instancePath === '/barcode')) {
@@ -29,8 +29,15 @@ export function toHttpError(error: Error & Partial<FastifyError>): HttpError {
   return new HttpError(500, 'internalError', 'Internal server error');
 }
 
+/** Classifies `error`, and logs its cause if the fault is the server's. */
+export function reportError(error: Error, request: FastifyRequest): HttpError {
+  const httpError = toHttpError(error);
+  const cause = error instanceof HttpError && error.cause instanceof Error ? error.cause : error;
+  if (httpError.statusCode >= 500) request.log.error({ err: cause }, httpError.code);
+  return httpError;
+}
+
 export function sendError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
-  const { statusCode, code, message } = toHttpError(error);
-  if (statusCode >= 500) request.log.error({ err: error }, code);
+  const { statusCode, code, message } = reportError(error, request);
   void reply.code(statusCode).send({ error: { code, message } } satisfies ErrorResponse);
 }

@@ -1,4 +1,3 @@
-import { photoSteps } from '@pilas/core/contribution';
 import type { FastifyReply } from 'fastify';
 import type pg from 'pg';
 import { z } from 'zod';
@@ -7,7 +6,7 @@ import { applyAllFields } from '../contributions/product-changes.ts';
 import { findTrustedRecord } from '../contributions/revision-repository.ts';
 import type { HttpServer } from '../http/create-http-server.ts';
 import { HttpError } from '../http/http-error.ts';
-import { getPhotoKey } from '../photos/contribution-photos.ts';
+import { photoVariants, readStoredPhoto } from '../photos/contribution-photos.ts';
 import type { PhotoStore } from '../photos/photo-store.ts';
 import {
   approveContribution,
@@ -108,9 +107,9 @@ export function registerContributionPages(server: HttpServer, pool: pg.Pool, pho
 
   server.get(
     '/photos/:id/:variant',
-    { schema: { params: params.extend({ variant: z.enum([...photoSteps, 'thumbnail']) }) } },
+    { schema: { params: params.extend({ variant: z.enum(photoVariants) }) } },
     async ({ params: { id, variant } }, reply) => {
-      const jpeg = await photoStore.readPhoto(getPhotoKey(id, variant));
+      const jpeg = await readStoredPhoto(photoStore, id, variant);
       if (!jpeg) throw new HttpError(404, 'notFound', 'The photo store has no such photo');
       return reply.type('image/jpeg').send(jpeg);
     },

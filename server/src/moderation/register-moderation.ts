@@ -7,7 +7,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import type pg from 'pg';
 import { z } from 'zod';
 import type { HttpServer } from '../http/create-http-server.ts';
-import { toHttpError } from '../http/errors.ts';
+import { reportError } from '../http/errors.ts';
 import type { PhotoStore } from '../photos/photo-store.ts';
 import { registerContributionPages } from './contribution-pages.ts';
 import { registerProductPages } from './product-pages.ts';
@@ -82,8 +82,7 @@ async function protectScope(scope: HttpServer): Promise<void> {
 }
 
 function sendErrorPage(error: Error, request: FastifyRequest, reply: FastifyReply): FastifyReply {
-  const { statusCode, code } = toHttpError(error);
-  if (statusCode >= 500) request.log.error({ err: error }, code);
+  const { statusCode, code } = reportError(error, request);
   return renderView(reply.code(statusCode), 'error', { message: errorTexts[code] ?? defaultErrorText });
 }
 

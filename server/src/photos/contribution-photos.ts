@@ -1,15 +1,18 @@
 import { photoSteps, type PhotoStep } from '@pilas/core/contribution';
 import type { Queryable } from '../database/pool.ts';
+import { HttpError } from '../http/http-error.ts';
 import { createThumbnail } from './normalize-photo.ts';
 import type { PhotoStore } from './photo-store.ts';
 
 /** One JPEG for each step. */
 export type LabelPhotos = Record<PhotoStep, Buffer>;
 
-const photoVariants = [...photoSteps, 'thumbnail'] as const;
+export const photoVariants = [...photoSteps, 'thumbnail'] as const;
+type PhotoVariant = (typeof photoVariants)[number];
+
 const deletionBatchSize = 1000;
 
-export function getPhotoKey(contributionId: string, variant: (typeof photoVariants)[number]): string {
+export function getPhotoKey(contributionId: string, variant: PhotoVariant): string {
   return `${contributionId}-${variant}.jpg`;
 }
 
@@ -27,6 +30,15 @@ export async function writePhotos(store: PhotoStore, contributionId: string, pho
   const jpegs = { ...photos, thumbnail: await createThumbnail(photos.front) };
   for (const variant of photoVariants) {
     await store.writePhoto(getPhotoKey(contributionId, variant), jpegs[variant]);
+  }
+}
+
+/** Resolves to null when the photo does not exist. A failure of `store` becomes a 503. */
+export async function readStoredPhoto(store: PhotoStore, contributionId: string, variant: PhotoVariant) {
+  try {
+    return await store.readPhoto(getPhotoKey(contributionId, variant));
+  } catch (cause) {
+    throw new HttpError(503, 'photoStoreUnavailable', 'The photo could not be read', { cause });
   }
 }
 

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { Queryable } from '../database/pool.ts';
 import type { HttpServer } from '../http/create-http-server.ts';
 import { HttpError } from '../http/http-error.ts';
-import { getPhotoKey } from './contribution-photos.ts';
+import { readStoredPhoto } from './contribution-photos.ts';
 import type { PhotoStore } from './photo-store.ts';
 
 /** Also the longest that a shared cache keeps a thumbnail after a moderator removes it. */
@@ -23,7 +23,7 @@ export function registerThumbnailRoute(server: HttpServer, database: Queryable, 
          WHERE contributions.id = $1 AND products.image_url = $2 AND products.status <> 'rejected'`,
         [id, getThumbnailUrl(id)],
       );
-      const jpeg = rowCount ? await store.readPhoto(getPhotoKey(id, 'thumbnail')) : null;
+      const jpeg = rowCount ? await readStoredPhoto(store, id, 'thumbnail') : null;
       if (!jpeg) throw new HttpError(404, 'imageNotFound', 'No product has this image');
       return reply
         .type('image/jpeg')
