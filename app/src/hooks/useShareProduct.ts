@@ -4,14 +4,13 @@ import { createShareText } from '../components/product/describeScoreCard';
 import { useSnackbar } from '../components/ui';
 import { useAppContext } from './useAppContext';
 
-/** Returns a function that opens the system share sheet with a product's score and seals. */
-export function useShareProduct(): (product: Product) => void {
+/** Returns a function that shares a product's score and seals, and resolves when the share sheet closes. */
+export function useShareProduct(): (product: Product) => Promise<void> {
   const { t } = useTranslation();
   const { services } = useAppContext();
   const showSnackbar = useSnackbar();
-  return (product) => {
+  return (product) =>
     services
       .shareText(createShareText(t, product))
       .catch(() => showSnackbar({ message: t('product.header.shareFailed') }));
-  };
 }

@@ -45,7 +45,7 @@ export function ProductHeader({ product, isFavorite }: { product: Product; isFav
       <IconButton
         icon="share-outline"
         label={t('product.header.share')}
-        onPress={() => shareProduct(product)}
+        onPress={() => void shareProduct(product)}
       />
     </ScreenHeader>
   );
