@@ -38,10 +38,11 @@ export async function createTestContext({
   };
 
   const context = await createAppContext(services);
+  const now = Date.now();
   await context.database.runTransaction(async (transaction) => {
-    const entitlement = { entitlementActive: isSubscriber, entitlementCheckedAt: Date.now() };
+    const entitlement = { entitlementActive: isSubscriber, entitlementCheckedAt: now };
     await writeSettings(transaction, { disclaimerAccepted: true, ...entitlement, ...settings });
-    for (const [index, { product, scannedAt = Date.now() - index }] of history.entries()) {
+    for (const [index, { product, scannedAt = now - index }] of history.entries()) {
       await saveScanRecord(transaction, { id: randomUUID(), product, scannedAt });
     }
   });
