@@ -1,3 +1,57 @@
 import type { compare as spanish } from '../es/compare';
 
-export const compare: typeof spanish = {};
+export const compare: typeof spanish = {
+  title: 'Compare',
+  openProduct: 'Open {{name}}',
+  best: 'best value',
+  legend: 'The best value of each row: a higher score, more fiber and protein, and less of everything else.',
+  sections: { score: 'Score', alerts: 'Your alerts', nutrients: 'Nutrients' },
+  total: 'In total',
+  atLeast: '{{count}} or more',
+  present: 'Yes',
+  absent: 'No',
+  alertStatuses: {
+    contains: 'Alert',
+    traces: 'Traces',
+    cannotVerify: 'Cannot verify',
+    noMatch: 'No match',
+  },
+  alertsNote: 'Recipes change: always check the package.',
+  alertsOff: 'Without a subscription, this comparison does not take your profile into account.',
+  basis: 'Values',
+  preparedBasis: '{{basis}}, as prepared',
+  mixedBases: 'These values have different bases ({{bases}}), so we do not mark the best of each nutrient.',
+  verdict: {
+    titles: { winner: 'Result', caution: 'Watch out', tie: 'A tie', undecided: 'No winner' },
+    byReasons: '{{name}} is the better choice, with {{reasons}}.',
+    byScore: '{{name}} is the better choice, with the highest score: {{score}} out of 100.',
+    provisional: '{{name}} has the best score, but it is provisional: we lack its ingredient list.',
+    contains: '{{name}} has the best score, but it triggers your alert for {{rules}}.',
+    traces: '{{name}} has the best score, but possible traces trigger your alert for {{rules}}.',
+    cannotVerify: '{{name}} has the best score, but we could not verify your alert for {{rules}}.',
+    tie: '{{names}} tie at {{score}} out of 100.',
+    undecided: 'We cannot say which is better, because we have no score for {{names}}.',
+    reasons: {
+      sugars: 'less sugar',
+      saturatedFat: 'less saturated fat',
+      sodium: 'less sodium',
+      additives: 'lower additive risk',
+      seals: 'fewer seals',
+      fiber: 'more fiber',
+      protein: 'more protein',
+    },
+    notes: {
+      alert: '{{name}} · {{alert}}.',
+      withoutAlerts: 'We found no match with your alerts in {{name}}.',
+      provisional: 'The score of {{name}} is provisional and could drop.',
+      unscored: 'We left out {{names}}, which has no score.',
+      seals_one: 'Even so, it has {{count}} warning seal.',
+      seals_other: 'Even so, it has {{count}} warning seals.',
+    },
+  },
+  notFound: {
+    title: 'We could not find that product',
+    message: 'One of the products is no longer in the catalog.',
+    action: 'Choose another',
+  },
+};

@@ -1,1 +1,67 @@
-export const history = {};
+export const history = {
+  clearAll: 'Borrar todo',
+  clearConfirmation: {
+    title: '¿Borrar todo el historial?',
+    message: 'Se borran de este teléfono todos los productos, también tus favoritos. No se puede deshacer.',
+    action: 'Borrar el historial',
+  },
+  cleared: 'Historial borrado',
+  deleted_one: 'Producto eliminado',
+  deleted_other: '{{count}} productos eliminados',
+  undo: 'Deshacer',
+  search: 'Nombre o marca',
+  filters: { all: 'Todos', favorites: 'Favoritos', unscored: 'Sin puntaje' },
+  today: 'Hoy',
+  yesterday: 'Ayer',
+  favorite: 'Favorito',
+  empty: {
+    title: 'Escanea tu primer producto',
+    message: 'Lo que escanees queda aquí, solo en tu teléfono, y se abre aunque no tengas señal.',
+    action: 'Escanear un producto',
+  },
+  noMatch: {
+    title: 'Nada por aquí',
+    message: 'Ningún producto de tu historial coincide con esta búsqueda o este filtro.',
+    action: 'Ver todo el historial',
+  },
+  noFavorites: {
+    title: 'Aún no tienes favoritos',
+    message: 'Toca el corazón de un producto para tenerlo a la mano cuando vayas a mercar.',
+  },
+  actions: {
+    openMenu: 'Opciones de {{name}}',
+    compare: 'Comparar con otro',
+    delete: 'Eliminar',
+  },
+  unreadable: {
+    message: 'No pudimos leer lo guardado',
+    refresh: 'Actualizar',
+    refreshLabel: 'Actualizar {{name}}',
+    notFound: 'Este producto ya no está en el catálogo',
+  },
+  selection: {
+    title: 'Elige productos',
+    count_one: '{{count}} elegido',
+    count_other: '{{count}} elegidos',
+    compare: 'Comparar',
+    compareHint: 'Elige 2 o 3',
+    delete: 'Eliminar los elegidos',
+  },
+  summary: {
+    title: 'Últimos 30 días',
+    productCount_one: '{{count}} producto',
+    productCount_other: '{{count}} productos',
+    percent: '{{value}} %',
+    sealsTitle: 'Sellos más frecuentes',
+    sealShare: '{{count}} de {{total}}',
+    noSeals: 'No encontramos sellos en estos productos.',
+    lowestTitle: 'Los de menor puntaje',
+    alternatives: 'Ver alternativas',
+    alternativesLabel: 'Ver alternativas a {{name}}',
+    note: 'Cuenta cada producto que escaneaste una sola vez. No mide lo que comes.',
+    empty: {
+      title: 'Sin escaneos en 30 días',
+      message: 'Escanea tu mercado y aquí verás sus calificaciones y sus sellos más frecuentes.',
+    },
+  },
+};

@@ -1,0 +1,113 @@
+import type { Product } from '@pilas/core/api';
+import type { RankedProduct, Verdict } from '@pilas/core/comparison';
+import type { FactorKey } from '@pilas/core/scoring';
+import type { TFunction } from 'i18next';
+import { getProductName, getRuleName } from '../../i18n/describeProduct';
+import { joinList } from '../product/joinList';
+import { summarizeAlerts } from '../summary/AlertMarker';
+
+export interface VerdictText {
+  tone: 'winner' | 'caution' | 'alert' | 'tie' | 'undecided';
+  sentence: string;
+  /** Qualifications that `sentence` does not already state. */
+  notes: string[];
+}
+
+const maxNameWordCount = 7;
+
+function getShortName(t: TFunction, product: Product): string {
+  const words = getProductName(t, product).split(' ');
+  return words.slice(0, maxNameWordCount).join(' ') + (words.length > maxNameWordCount ? '…' : '');
+}
+
+/** Adds the brand, or else the barcode, when another of `products` has the same name. */
+export function getDistinctName(t: TFunction, product: Product, products: Product[]): string {
+  const name = getShortName(t, product);
+  const namesakes = products.filter((other) => other !== product && getShortName(t, other) === name);
+  if (namesakes.length === 0) return name;
+  const hasDistinctBrand = product.brand !== null && namesakes.every(({ brand }) => brand !== product.brand);
+  return `${name} (${hasDistinctBrand ? product.brand : product.barcode})`;
+}
+
+export function describeVerdict(t: TFunction, verdict: Verdict, products: Product[]): VerdictText {
+  const getName = (product: Product) => getDistinctName(t, product, products);
+  const unscoredNames = joinList(t, verdict.unscoredProducts.map(getName));
+  if (verdict.kind === 'undecided') {
+    return {
+      tone: 'undecided',
+      sentence: t('compare.verdict.undecided', { names: unscoredNames }),
+      notes: [],
+    };
+  }
+
+  const text =
+    verdict.kind === 'tie'
+      ? describeTie(t, verdict.leaders, verdict.score, getName)
+      : describeWinner(t, verdict.winner, verdict.reasons, getName(verdict.winner.product));
+  const notes = [...text.notes];
+  if (verdict.productWithoutAlerts) {
+    notes.push(t('compare.verdict.notes.withoutAlerts', { name: getName(verdict.productWithoutAlerts) }));
+  }
+  if (unscoredNames) notes.push(t('compare.verdict.notes.unscored', { names: unscoredNames }));
+  return { ...text, notes };
+}
+
+function describeTie(
+  t: TFunction,
+  leaders: RankedProduct[],
+  score: number,
+  getName: (product: Product) => string,
+): VerdictText {
+  const names = joinList(
+    t,
+    leaders.map(({ product }) => getName(product)),
+  );
+  const notes = leaders.flatMap(({ product, alerts }) => {
+    const name = getName(product);
+    const alert = summarizeAlerts(t, alerts)?.text;
+    const alertNotes = alert ? [t('compare.verdict.notes.alert', { name, alert })] : [];
+    return [...alertNotes, ...listProvisionalNotes(t, product, name)];
+  });
+  return { tone: 'tie', sentence: t('compare.verdict.tie', { names, score }), notes };
+}
+
+/** A winner with an alert or a provisional score is never called the better choice. */
+function describeWinner(
+  t: TFunction,
+  winner: RankedProduct,
+  reasons: FactorKey[],
+  name: string,
+): VerdictText {
+  const { product, score, alerts } = winner;
+  const status = summarizeAlerts(t, alerts)?.status;
+  if (status) {
+    const ruleNames = alerts
+      .filter((alert) => alert.status === status)
+      .map(({ rule }) => getRuleName(t, rule).toLowerCase());
+    return {
+      tone: status === 'contains' ? 'alert' : 'caution',
+      sentence: t(`compare.verdict.${status}`, { name, rules: joinList(t, ruleNames) }),
+      notes: listProvisionalNotes(t, product, name),
+    };
+  }
+  if (product.scoreDetails.isProvisional) {
+    return { tone: 'caution', sentence: t('compare.verdict.provisional', { name }), notes: [] };
+  }
+
+  const reasonList = joinList(
+    t,
+    reasons.map((key) => t(`compare.verdict.reasons.${key}`)),
+  );
+  const sealCount = product.scoreResult.seals.length;
+  return {
+    tone: 'winner',
+    sentence: reasonList
+      ? t('compare.verdict.byReasons', { name, reasons: reasonList })
+      : t('compare.verdict.byScore', { name, score }),
+    notes: sealCount > 0 ? [t('compare.verdict.notes.seals', { count: sealCount })] : [],
+  };
+}
+
+function listProvisionalNotes(t: TFunction, product: Product, name: string): string[] {
+  return product.scoreDetails.isProvisional ? [t('compare.verdict.notes.provisional', { name })] : [];
+}
