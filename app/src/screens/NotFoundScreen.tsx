@@ -7,6 +7,8 @@ import { useOpenPublishedProduct } from '../hooks/useOpenPublishedProduct';
 import { describeDraftStatus } from '../i18n/describeDraft';
 import type { ScreenProps } from '../navigation/routes';
 
+const scenesByKind = { product: 'notFound', storeInternal: 'storeCode', publication: 'noResults' } as const;
+
 export function NotFoundScreen({ navigation, route }: ScreenProps<'NotFound'>) {
   const { barcode } = route.params;
   const { t } = useTranslation();
@@ -35,7 +37,7 @@ export function NotFoundScreen({ navigation, route }: ScreenProps<'NotFound'>) {
   return (
     <Screen header={<ScreenHeader />} footer={footer}>
       <StateView
-        scene={kind === 'product' ? 'notFound' : 'storeCode'}
+        scene={scenesByKind[kind]}
         title={t(`contribute.notFound.${kind}.title`)}
         message={t(`contribute.notFound.${kind}.message`)}
       >

@@ -179,7 +179,7 @@ export const contribute = {
     labelOptions: '¿La etiqueta es distinta?',
     usesKilojoules: 'Trae kJ',
     usesSalt: 'Trae sal, no sodio',
-    isPrepared: 'Valores ya preparado',
+    isPrepared: 'Es del producto preparado',
     preparedHint: 'Para polvos y concentrados: usa el tamaño de la porción después de prepararla.',
     ingredientsHint:
       'Cópialos completos, con «Contiene» y «Puede contener». Hay personas con alergias que los leen.',

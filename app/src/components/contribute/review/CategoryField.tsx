@@ -6,8 +6,8 @@ import { useLanguage } from '../../../hooks/useLocale';
 import { useReviewField } from '../../../hooks/useReviewForm';
 import { defineStyles, radii } from '../../../theme';
 import { CategoryArt } from '../../illustrations/CategoryArt';
-import { AppText, Icon, Touchable } from '../../ui';
-import { CategorySheet } from './CategorySheet';
+import { AppText, Icon, Sheet, Touchable } from '../../ui';
+import { CategoryList } from './CategoryList';
 
 export function CategoryField() {
   const styles = useStyles();
@@ -22,6 +22,11 @@ export function CategoryField() {
   function openSheet() {
     Keyboard.dismiss();
     setIsOpen(true);
+  }
+
+  function selectCategory(categoryId: string) {
+    inputProps.onChangeText(categoryId);
+    setIsOpen(false);
   }
 
   return (
@@ -41,12 +46,9 @@ export function CategoryField() {
           {error}
         </AppText>
       )}
-      <CategorySheet
-        isOpen={isOpen}
-        selectedId={inputProps.value}
-        onSelect={inputProps.onChangeText}
-        onClose={() => setIsOpen(false)}
-      />
+      <Sheet isOpen={isOpen} title={label} onClose={() => setIsOpen(false)}>
+        <CategoryList selectedId={inputProps.value} onSelect={selectCategory} />
+      </Sheet>
     </View>
   );
 }

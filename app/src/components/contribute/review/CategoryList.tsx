@@ -5,14 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLanguage } from '../../../hooks/useLocale';
 import { CategoryArt } from '../../illustrations/CategoryArt';
-import { AppText, Icon, SearchField, SectionLabel, Sheet, TextButton, Touchable } from '../../ui';
+import { AppText, Icon, SearchField, SectionLabel, TextButton, Touchable } from '../../ui';
 
 interface Props {
-  isOpen: boolean;
   selectedId: string;
   /** Receives an empty id for no category. */
   onSelect: (categoryId: string) => void;
-  onClose: () => void;
 }
 
 /** Matches both languages, since the package is in Spanish whatever the app's language is. */
@@ -25,7 +23,7 @@ function searchCategories(query: string): Category[] {
   });
 }
 
-export function CategorySheet({ isOpen, selectedId, onSelect, onClose }: Props) {
+export function CategoryList({ selectedId, onSelect }: Props) {
   const { t } = useTranslation();
   const language = useLanguage();
   const { height } = useWindowDimensions();
@@ -35,14 +33,8 @@ export function CategorySheet({ isOpen, selectedId, onSelect, onClose }: Props) 
     .map((parent) => ({ parent, leaves: matches.filter(({ parentId }) => parentId === parent.id) }))
     .filter(({ leaves }) => leaves.length > 0);
 
-  function selectCategory(categoryId: string) {
-    onSelect(categoryId);
-    onClose();
-    setQuery('');
-  }
-
   return (
-    <Sheet isOpen={isOpen} title={t('contribute.fields.categoryId')} onClose={onClose}>
+    <>
       <SearchField
         placeholder={t('contribute.review.searchCategory')}
         value={query}
@@ -60,7 +52,7 @@ export function CategorySheet({ isOpen, selectedId, onSelect, onClose }: Props) 
                 key={id}
                 role="radio"
                 aria-checked={id === selectedId}
-                onPress={() => selectCategory(id)}
+                onPress={() => onSelect(id)}
                 style={styles.option}
               >
                 <CategoryArt name={illustration} size={32} />
@@ -77,9 +69,9 @@ export function CategorySheet({ isOpen, selectedId, onSelect, onClose }: Props) 
             {t('contribute.review.noCategories')}
           </AppText>
         )}
-        <TextButton label={t('contribute.review.noCategory')} onPress={() => selectCategory('')} />
+        <TextButton label={t('contribute.review.noCategory')} onPress={() => onSelect('')} />
       </View>
-    </Sheet>
+    </>
   );
 }
 
