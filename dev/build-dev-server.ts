@@ -1,6 +1,7 @@
 import cors from '@fastify/cors';
 import { buildServer, type ServerOptions } from '@pilas/server/build-server';
 import type { HttpServer } from '@pilas/server/http/create-http-server';
+import { createFakeAssistant } from '../test/fakes/fake-assistant.ts';
 import { createFakeExtractor } from '../test/fakes/fake-extractor.ts';
 
 export const testModeratorPassword = 'pilas-dev-moderator';
@@ -19,6 +20,7 @@ export async function buildDevServer(
   const { config } = options;
   const server = await buildServer({
     extractor: createFakeExtractor(),
+    assistant: createFakeAssistant(),
     logStream: { write: writeErrorLine },
     ...options,
     config: { ...config, moderatorPassword: config.moderatorPassword ?? testModeratorPassword },

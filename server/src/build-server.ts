@@ -1,4 +1,6 @@
 import type pg from 'pg';
+import { registerAssistantRoute } from './assistant/assistant-route.ts';
+import type { Assistant } from './assistant/assistant.ts';
 import type { Config } from './config.ts';
 import type { Extractor } from './contributions/extractor.ts';
 import { registerContributions } from './contributions/register-contributions.ts';
@@ -19,6 +21,8 @@ export interface ServerOptions {
   pool: pg.Pool;
   /** Without one, every contribution uses manual entry. */
   extractor?: Extractor;
+  /** Without one, the assistant gives only its fixed referrals. */
+  assistant?: Assistant;
   /** Defaults to the disk, at `config.photoDirectory`. */
   photoStore?: PhotoStore;
   /** Defaults to the standard output. */
@@ -33,6 +37,7 @@ export async function buildServer({
   config,
   pool,
   extractor,
+  assistant,
   photoStore = createDiskPhotoStore(config.photoDirectory),
   logStream,
 }: ServerOptions): Promise<HttpServer> {
@@ -48,6 +53,7 @@ export async function buildServer({
   await server.register(async (appScope: HttpServer) => {
     requireInstallId(appScope);
     registerCatalog(appScope, pool);
+    registerAssistantRoute(appScope, { pool, assistant, dailyCallLimit: config.assistantDailyCallLimit });
     registerReportRoute(appScope, pool, writeRateLimit);
     await registerContributions(appScope, {
       pool,

@@ -1,3 +1,4 @@
+import { createModelAssistant } from './assistant/model-assistant.ts';
 import { buildServer } from './build-server.ts';
 import { runCommand } from './command.ts';
 import { loadConfig } from './config.ts';
@@ -12,11 +13,13 @@ await runCommand(async () => {
   const pool = await connectDatabase(config.databaseUrl);
   await assertMigrated(pool);
 
-  const { modelBaseUrl, modelApiKey, extractorModel } = config;
+  const { modelBaseUrl, modelApiKey, extractorModel, assistantModel } = config;
   const modelClient = modelBaseUrl ? createModelClient({ baseUrl: modelBaseUrl, apiKey: modelApiKey }) : null;
   const extractor =
     modelClient && extractorModel ? createModelExtractor(modelClient, extractorModel) : undefined;
+  const assistant =
+    modelClient && assistantModel ? createModelAssistant(modelClient, assistantModel) : undefined;
 
-  const server = await buildServer({ config, pool, extractor });
+  const server = await buildServer({ config, pool, extractor, assistant });
   await serveUntilSignal(server, pool, config);
 });
