@@ -2,8 +2,9 @@ import path from 'node:path';
 import type { Language } from '@pilas/core/language';
 import { startApiServer } from '../../test/e2e/support/api-server.ts';
 import { openInstall, type Install } from '../../test/e2e/support/install.ts';
+import { phoneScreens } from '../../test/e2e/support/phone-screen.ts';
 import { captureScreen } from './capture-screen.ts';
-import { writeContactSheet, type Screenshot } from './contact-sheet.ts';
+import { writeContactSheets, type Screenshot } from './contact-sheet.ts';
 import type { Selection } from './parse-filters.ts';
 import type { CaptureOptions, Scenario, ScenarioContext } from './scenario.ts';
 
@@ -73,9 +74,9 @@ export async function runScenario(run: ScenarioRun): Promise<void> {
   }
 
   for (const { name, width, screenshots } of variants.filter(({ screenshots }) => screenshots.length > 0)) {
-    const sheetPath = path.join(outputDirectory, `${scenarioName}-${name}.png`);
-    await writeContactSheet(screenshots, width, sheetPath);
-    console.log(`${sheetPath} (${screenshots.length} states)`);
+    const pathPrefix = path.join(outputDirectory, `${scenarioName}-${name}`);
+    const cellSize = { width, height: phoneScreens[width].height };
+    console.log((await writeContactSheets(screenshots, cellSize, pathPrefix)).join('\n'));
   }
 
   failures.push(...installs.flatMap((install) => install.pageErrors));

@@ -6,6 +6,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-na
 import { AppText, Icon, Touchable } from '../components/ui';
 import { applyOpacity, defineStyles, fills, radii } from '../theme';
 import type { TabRoutes } from './routes';
+import { TabBarFade } from './TabBarFade';
 
 const tabIcons = { Scanner: 'scan', History: 'time', Search: 'search', Settings: 'settings' } as const;
 
@@ -27,6 +28,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
       style={[styles.anchor, { paddingBottom: Math.max(insets.bottom, 10) + 4 }]}
     >
+      {state.routes[state.index]?.name !== 'Scanner' && <TabBarFade />}
       <View role="tablist" style={styles.bar}>
         <Animated.View
           style={[styles.highlight, { width: `${100 / state.routes.length}%` }, highlightStyle]}
@@ -67,9 +69,10 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
 }
 
 const useStyles = defineStyles((colors) => ({
-  anchor: { position: 'absolute', left: 16, right: 16, bottom: 0, pointerEvents: 'box-none' },
+  anchor: { position: 'absolute', left: 0, right: 0, bottom: 0, pointerEvents: 'box-none' },
   bar: {
     flexDirection: 'row',
+    marginHorizontal: 16,
     borderRadius: radii.round,
     borderWidth: 1,
     borderColor: colors.border,
