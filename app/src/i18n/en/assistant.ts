@@ -1,3 +1,81 @@
 import type { assistant as spanish } from '../es/assistant';
 
-export const assistant: typeof spanish = {};
+export const assistant: typeof spanish = {
+  title: 'Assistant',
+  welcomeTitle: 'What do you want to know?',
+  welcomeMessage: "An AI answers from this product's data.",
+  suggestionsLabel: 'You can ask',
+  suggestions: {
+    seals: {
+      sodium: 'Why does it have the sodium seal?',
+      sugars: 'Why does it have the sugars seal?',
+      saturatedFat: 'Why does it have the saturated fat seal?',
+      transFat: 'Why does it have the trans fat seal?',
+      sweeteners: 'Which sweeteners does it have?',
+    },
+    additive: 'What is the additive “{{name}}”?',
+    alternatives: 'Which alternative is best?',
+    score: 'Why does it have this score?',
+    missingScore: 'Why does it have no score?',
+    allergens: 'Which allergens does it list?',
+    lunchbox: 'Is it good for a lunchbox?',
+  },
+  composer: { label: 'Type your question', send: 'Send', length: '{{length}}/{{maxLength}}' },
+  questionLabel: 'You: {{text}}',
+  typing: 'The assistant is typing',
+  disclaimer: 'AI can be wrong. It does not replace advice from a health professional.',
+  referralDisclaimer: 'Automatic message. It does not replace advice from a health professional.',
+  referralTitles: {
+    medical: 'Ask a professional',
+    emergency: 'Get help now',
+    selfHarm: 'Your life matters',
+  },
+  callEmergencyLine: 'Call {{number}}',
+  callFailed: "We couldn't open the phone. Dial {{number}}.",
+  failures: {
+    unanswered: 'This question got no reply.',
+    installLimitReached: 'Not sent, because of the daily limit.',
+    addressLimitReached: "Your network reached today's limit. Try another connection or come back tomorrow.",
+    serviceLimitReached: 'The assistant is at capacity for today. It is back at midnight, Colombia time.',
+    rateLimited: 'There are many requests right now. Wait a minute.',
+    assistantNotConfigured: 'The assistant is not available for now.',
+    assistantTimeout: 'The assistant took too long. This used none of your messages.',
+    assistantFailed: "The assistant couldn't answer. This used none of your messages.",
+    productNotFound: 'This product is no longer in the catalog.',
+  },
+  quota: {
+    remaining_one: '{{count}} message left today.',
+    remaining_other: '{{count}} messages left today.',
+    limitReached: 'The daily limit is reached.',
+    reset: 'You get {{limit}} more at midnight, Colombia time.',
+  },
+  subscriptionEnded: 'Your subscription has ended. You can read this chat; renew it to ask more.',
+  notice: {
+    title: 'Before you ask',
+    service: "Your question, the latest messages and the product's data go to an external AI service.",
+    storage: "The chat is saved only on your phone. Don't type personal details.",
+    limits: 'AI can be wrong. If you have an allergy, always check the package.',
+    accept: 'Accept and send',
+  },
+  profile: {
+    title: 'Share my health profile',
+    explanation:
+      'This is optional. Your allergies, diets and conditions are sensitive data: they go to the AI service only while this is on.',
+  },
+  options: {
+    title: 'Chat options',
+    deleteChat: 'Delete this chat',
+    deleteTitle: 'Delete this chat?',
+    deleteMessage: "It is deleted from your phone and can't be recovered.",
+  },
+  report: {
+    action: 'Report reply',
+    title: 'Report reply',
+    reasons: {
+      incorrect: 'It has wrong facts',
+      unsafe: 'It could be dangerous',
+      offensive: 'It is offensive',
+      other: 'Something else',
+    },
+  },
+};
