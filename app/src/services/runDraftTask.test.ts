@@ -1,0 +1,112 @@
+import { createDraftForm } from '@pilas/core/contribution';
+import { buildProduct } from '../../../test/fixtures/build-product';
+import {
+  barcode,
+  createContributionContext,
+  sampleReview,
+  seedDraft,
+  submitPath,
+  uploadPath,
+} from '../../test/contributionFlow';
+import { createErrorResponse, createJsonResponse, createTextResponse } from '../../test/fakeApi';
+import { deleteDraft, findDraft, listDrafts } from '../storage/drafts';
+import { isOwnContribution } from '../storage/ownContributions';
+import { findScanRecord } from '../storage/scanRecords';
+import { saveDraftPhoto } from './draftPhotos';
+import { runDraftTask } from './runDraftTask';
+
+const contributionId = '0b0f1d5e-6c53-4d0b-9a55-3f1c2f6f7a10';
+const submission = { stage: 'submitting', contributionId, form: createDraftForm(sampleReview.extracted) };
+
+async function createContextWithDraft(changes, options) {
+  const context = await createContributionContext(options);
+  await seedDraft(context, changes);
+  return context;
+}
+
+async function runTask(context) {
+  const { signal } = new AbortController();
+  await runDraftTask(context, barcode, { language: 'es', signal, onAdmitted: async () => undefined });
+  return findDraft(context.database, barcode);
+}
+
+function interruptUpload({ fakeApi }, interrupt) {
+  fakeApi.addRoute('POST', uploadPath, async () => {
+    await interrupt();
+    return createJsonResponse({ id: contributionId, status: 'processing' }, 202);
+  });
+}
+
+it.each([
+  ['noConnection', createTextResponse('<html>Wi-Fi login</html>')],
+  ['serverUnavailable', createErrorResponse(503, 'photoStoreUnavailable')],
+  ['serverUnavailable', createErrorResponse(429, 'rateLimited')],
+  ['contributionLimitReached', createErrorResponse(429, 'contributionLimitReached')],
+  ['installBlocked', createErrorResponse(403, 'installBlocked')],
+  ['unexpected', createErrorResponse(400, 'invalidRequest')],
+])('stores the failure %s for upload response %#', async (failure, response) => {
+  const context = await createContextWithDraft();
+  context.fakeApi.addRoute('POST', uploadPath, () => response);
+
+  expect((await runTask(context)).failure).toBe(failure);
+});
+
+it('reports a missing photo file as an invalid photo', async () => {
+  const context = await createContextWithDraft();
+  context.services.photoFiles.files.clear();
+
+  expect((await runTask(context)).failure).toBe('invalidPhoto');
+});
+
+it('does not restore a draft that was deleted during its upload', async () => {
+  const context = await createContextWithDraft();
+  interruptUpload(context, () => deleteDraft(context.database, barcode));
+
+  await runTask(context);
+
+  expect(await listDrafts(context.database)).toEqual([]);
+});
+
+it('ignores an upload whose photo was retaken meanwhile', async () => {
+  const context = await createContextWithDraft();
+  interruptUpload(context, () =>
+    saveDraftPhoto(context, { barcode, mode: 'add' }, 'front', 'file:///new.jpg'),
+  );
+
+  expect((await runTask(context)).contributionId).toBeNull();
+});
+
+it('adds no History row for a draft that was deleted during its submission', async () => {
+  const context = await createContextWithDraft(submission);
+  context.fakeApi.addRoute('POST', submitPath, async () => {
+    await deleteDraft(context.database, barcode);
+    return createJsonResponse({ ...buildProduct({ barcode }), hasPendingCorrection: false });
+  });
+
+  await runTask(context);
+
+  expect(await findScanRecord(context.database, barcode)).toBeNull();
+});
+
+it('keeps a product free when an earlier attempt published it', async () => {
+  const context = await createContextWithDraft(submission);
+  context.fakeApi.addRoute('POST', submitPath, () => createErrorResponse(409, 'alreadySubmitted'));
+  context.contributions.response = { status: 'published', hasPendingCorrection: false };
+
+  await runTask(context);
+
+  expect(await isOwnContribution(context.database, barcode)).toBe(true);
+});
+
+it('downloads the known values of a completion that has no History row', async () => {
+  const products = [buildProduct({ barcode, name: 'Achiras' })];
+  const context = await createContextWithDraft({ mode: 'complete' }, { products });
+
+  expect((await runTask(context)).knownProduct.name).toBe('Achiras');
+});
+
+it('writes extracted amounts with a decimal comma in Spanish', async () => {
+  const context = await createContextWithDraft({ contributionId });
+
+  expect((await runTask(context)).form.nutrients.sugarsG).toBe('2,4');
+});
