@@ -1,9 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import type { SqlExecutor, SqlValue } from '@pilas/app/src/storage/database.ts';
+import type { SqlConnection, SqlExecutor, SqlValue } from '@pilas/app/src/storage/database.ts';
 import { saveScanRecord, setFavorite } from '@pilas/app/src/storage/scanRecords.ts';
 import { installIdHeader, productSchema, type Product } from '@pilas/core/api';
 import type { Locator } from 'playwright-core';
 import type { Install } from './install.ts';
+
+declare global {
+  interface Window {
+    /** Set by the browser preview's entry point. */
+    openLocalDatabase: () => Promise<SqlConnection>;
+  }
+}
 
 export interface HistorySeed {
   product: Product;
