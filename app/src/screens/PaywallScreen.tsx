@@ -47,8 +47,12 @@ export function PaywallScreen({ navigation, route: { params } }: ScreenProps<'Pa
         </>
       }
     >
+      {hasLargeMark && (
+        <View style={styles.largeMark}>
+          <BrandMark size={84} />
+        </View>
+      )}
       <View style={styles.introduction}>
-        {hasLargeMark && <BrandMark size={88} />}
         <AppText
           role="heading"
           variant={isCompact ? 'title' : 'display'}
@@ -73,7 +77,8 @@ export function PaywallScreen({ navigation, route: { params } }: ScreenProps<'Pa
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', paddingHorizontal: spacing.screen, paddingTop: 6 },
+  header: { flexDirection: 'row', paddingHorizontal: spacing.screen, paddingVertical: 4 },
   headerMark: { flex: 1, alignItems: 'center', marginLeft: minTouchSize },
-  introduction: { alignItems: 'center', gap: 4 },
+  largeMark: { alignItems: 'center' },
+  introduction: { gap: 4 },
 });

@@ -44,7 +44,7 @@ export function LegalRow({ isDisabled, onRestore }: Props) {
 }
 
 const styles = StyleSheet.create({
-  container: { marginTop: 2, marginBottom: -10 },
+  container: { marginTop: 2, marginBottom: -10, marginHorizontal: -10 },
   links: { flexDirection: 'row', justifyContent: 'center', gap: 16 },
   link: { flexShrink: 1, justifyContent: 'center' },
   linkLabel: { textDecorationLine: 'underline' },

@@ -35,7 +35,8 @@ export function SearchResults({ query, categoryId, onClearCategory }: Props) {
   }
 
   function renderEmptyState() {
-    if (search.isPending || search.isFetching) return <LoadingRows rowCount={6} />;
+    if (search.isPending || search.isPlaceholderData || search.isFetching)
+      return <LoadingRows rowCount={6} />;
     if (search.isError) return <SearchError error={search.error} onRetry={() => void search.refetch()} />;
     return <NoResults query={query} categoryId={categoryId} onClearCategory={onClearCategory} />;
   }

@@ -16,8 +16,8 @@ export const paywall: typeof spanish = {
     assistant: 'Nutrition assistant',
   },
   incomplete: {
-    title: 'This product is missing data',
-    message: 'It has no score yet. Take three photos and see it without paying.',
+    title: 'Incomplete product',
+    message: 'It lacks the data for a score. Take three photos and see it without paying.',
     action: 'Complete it for free',
   },
   choosePlan: 'Choose a plan',
