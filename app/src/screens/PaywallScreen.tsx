@@ -61,7 +61,12 @@ export function PaywallScreen({ navigation, route: { params } }: ScreenProps<'Pa
         >
           {t(`paywall.reasons.${params.reason}.title`)}
         </AppText>
-        <AppText variant={isCompact ? 'secondary' : 'body'} color="textSecondary" isCentered>
+        <AppText
+          variant={isCompact ? 'secondary' : 'body'}
+          color="textSecondary"
+          maxFontSizeMultiplier={1.4}
+          isCentered
+        >
           {t(`paywall.reasons.${params.reason}.message`)}
         </AppText>
       </View>

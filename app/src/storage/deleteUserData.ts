@@ -5,7 +5,7 @@ import { writeSettings } from './settings';
 /** `thumbnails` is emptied by its cascade from `scan_records`. */
 const userDataTables = ['scan_records', 'chat_messages', 'contribution_drafts', 'own_contributions'];
 
-/** Keeps the install id, the quota, the entitlement and the preferences. */
+/** Keeps the install id, the quotas, the entitlement and the preferences. */
 export function deleteUserData(database: LocalDatabase): Promise<void> {
   return database.runTransaction(async (transaction) => {
     for (const table of userDataTables) await transaction.runStatement(`DELETE FROM ${table}`);

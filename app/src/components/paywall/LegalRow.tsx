@@ -15,7 +15,7 @@ export function LegalRow({ isDisabled, onRestore }: Props) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const links = [
-    { label: t('paywall.restore'), onPress: onRestore },
+    { label: t('paywall.restore'), onPress: onRestore, canWrap: true },
     { label: t('paywall.terms'), onPress: () => navigation.navigate('Legal', { document: 'terms' }) },
     { label: t('paywall.privacy'), onPress: () => navigation.navigate('Legal', { document: 'privacy' }) },
   ];
@@ -26,8 +26,13 @@ export function LegalRow({ isDisabled, onRestore }: Props) {
         {t('paywall.renewalTerms')}
       </AppText>
       <View style={styles.links}>
-        {links.map(({ label, onPress }) => (
-          <Touchable key={label} disabled={isDisabled} onPress={onPress} style={styles.link}>
+        {links.map(({ label, onPress, canWrap }) => (
+          <Touchable
+            key={label}
+            disabled={isDisabled}
+            onPress={onPress}
+            style={[styles.link, canWrap && styles.wrappingLink]}
+          >
             <AppText
               variant="secondary"
               maxFontSizeMultiplier={maxFontScale}
@@ -46,6 +51,7 @@ export function LegalRow({ isDisabled, onRestore }: Props) {
 const styles = StyleSheet.create({
   container: { marginTop: 2, marginBottom: -10, marginHorizontal: -10 },
   links: { flexDirection: 'row', justifyContent: 'center', gap: 16 },
-  link: { flexShrink: 1, justifyContent: 'center' },
+  link: { justifyContent: 'center' },
+  wrappingLink: { flexShrink: 1 },
   linkLabel: { textDecorationLine: 'underline' },
 });

@@ -58,6 +58,7 @@ export function PlanPicker({ paywall, isStacked, isCompact }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 10, marginTop: 4, marginBottom: 4 },
-  stack: { gap: 18 },
+  // The annual plan is preselected and listed last, so reversing shows the billed price first.
+  stack: { flexDirection: 'column-reverse', gap: 14, marginTop: 8 },
   column: { flex: 1 },
 });

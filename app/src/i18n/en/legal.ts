@@ -2,13 +2,13 @@ import type { legal as spanish } from '../es/legal';
 
 const privacy = {
   title: 'Privacy',
-  summary: 'No accounts, no ads and no trackers. Your history never reaches us.',
+  summary: 'No accounts, no ads and no trackers. Your history stays with you.',
   sections: [
     {
       heading: 'What stays on your phone',
       paragraphs: [
         'Your history, favorites, health profile, chats and drafts are stored only on your phone. Alerts are calculated there too.',
-        'You can remove them in Settings, with “Delete all local data”. Your preferences, the install identifier, the free scan count and your subscription status are kept.',
+        'You can remove them in Settings, with “Delete all local data”. Your preferences, the install identifier, the counts of the free scan and of today’s messages, and your subscription status are kept.',
       ],
     },
     {

@@ -1,12 +1,12 @@
 const privacy = {
   title: 'Privacidad',
-  summary: 'Sin cuentas, sin publicidad y sin rastreadores. Tu historial no nos llega.',
+  summary: 'Sin cuentas, sin publicidad y sin rastreadores. Tu historial se queda contigo.',
   sections: [
     {
       heading: 'Lo que se queda en tu teléfono',
       paragraphs: [
         'Tu historial, favoritos, perfil de salud, chats y borradores se guardan solo en tu teléfono. Las alertas se calculan ahí mismo.',
-        'Puedes eliminarlos en Ajustes, con «Borrar todos mis datos». Se conservan tus preferencias, el identificador de instalación, el conteo del escaneo gratis y el estado de tu suscripción.',
+        'Puedes eliminarlos en Ajustes, con «Borrar todos mis datos». Se conservan tus preferencias, el identificador de instalación, los conteos del escaneo gratis y de los mensajes del día y el estado de tu suscripción.',
       ],
     },
     {
