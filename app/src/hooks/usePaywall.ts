@@ -17,6 +17,7 @@ export function usePaywall(params: PaywallParams) {
   const [selectedPlanId, selectPlan] = useState<PlanId>('annual');
   const plans = plansQuery.data ?? [];
 
+  /** `popTo` returns to a screen that is already in the stack, and otherwise replaces the Paywall. */
   function openDestination() {
     switch (params.reason) {
       case 'quota':
@@ -24,9 +25,8 @@ export function usePaywall(params: PaywallParams) {
       case 'comparison':
         return navigation.replace('Compare', { barcodes: params.barcodes });
       case 'assistant':
-        return navigation.replace('Assistant', { barcode: params.barcode });
+        return navigation.popTo('Assistant', { barcode: params.barcode });
       case 'alerts':
-        // popTo returns to a Profile that is already in the stack, and otherwise replaces this route.
         return navigation.popTo('Profile');
       case 'search':
       case 'upgrade':

@@ -15,7 +15,7 @@ const privacy = {
       heading: 'When you scan or search',
       paragraphs: [
         'The camera reads the code on your phone. Our server receives the code or your search, your IP address and a random identifier of this install.',
-        'We neither store nor log who looked up what. The IP address is used only briefly, to limit abuse.',
+        'We neither store nor log who looked up what. The IP address is used only to limit abuse.',
       ],
     },
     {
@@ -29,7 +29,7 @@ const privacy = {
     {
       heading: 'When you use the assistant',
       paragraphs: [
-        "Your question, the chat's latest messages and the product's data go to an external AI service, without your identifier. Our server does not store the conversation: it only counts how many messages your install sends each day.",
+        "Your question, the chat's latest messages and the product's data go to an external AI service, without your identifier. Our server does not store the conversation: it only counts the day's messages for each install and for a hash of the IP address, and deletes those counts the next day.",
         'Your health profile is sensitive data, and you do not have to share it. It is sent only if you turn that option on, and you can turn it off in Settings at any time.',
         'The AI services may be outside Colombia, and have their own retention periods.',
       ],

@@ -13,7 +13,7 @@ const privacy = {
       heading: 'Cuando escaneas o buscas',
       paragraphs: [
         'La cámara lee el código en tu teléfono. A nuestro servidor llegan el código o lo que buscas, tu dirección IP y un identificador aleatorio de esta instalación.',
-        'No guardamos ni registramos quién consultó qué. La dirección IP solo se usa por un momento, para frenar abusos.',
+        'No guardamos ni registramos quién consultó qué. La dirección IP solo se usa para frenar abusos.',
       ],
     },
     {
@@ -27,7 +27,7 @@ const privacy = {
     {
       heading: 'Cuando usas el asistente',
       paragraphs: [
-        'Tu pregunta, los últimos mensajes del chat y los datos del producto van a un servicio externo de IA, sin tu identificador. Nuestro servidor no guarda la conversación: solo cuenta cuántos mensajes envía tu instalación cada día.',
+        'Tu pregunta, los últimos mensajes del chat y los datos del producto van a un servicio externo de IA, sin tu identificador. Nuestro servidor no guarda la conversación: solo cuenta los mensajes del día por instalación y por una huella de la dirección IP, y borra esos conteos al día siguiente.',
         'Tu perfil de salud es un dato sensible y no tienes que compartirlo. Solo se envía si activas esa opción, y puedes apagarla en Ajustes cuando quieras.',
         'Los servicios de IA pueden estar fuera de Colombia y tienen sus propios plazos de conservación.',
       ],
