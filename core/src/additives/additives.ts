@@ -29,23 +29,6 @@ const assessmentsByCode = new Map(
   ),
 );
 
-const saltAdjectives = Object.entries({
-  ' de sodio': ' sódico',
-  ' de potasio': ' potásico',
-  ' de calcio': ' cálcico',
-  ' de amonio': ' amónico',
-  ' de magnesio': ' magnésico',
-});
-
-/** Returns "benzoato sódico" for "benzoato de sodio", and nothing for a name that is not a salt's. */
-function listAdjectiveForms(name: string): string[] {
-  return saltAdjectives
-    .filter(
-      ([suffix]) => name.endsWith(suffix) && /(ato|ito|uro|ido|ame|amo)$/.test(name.slice(0, -suffix.length)),
-    )
-    .map(([suffix, adjective]) => name.toLowerCase().replace(suffix, adjective));
-}
-
 function buildAdditive(
   [code, es, en, ...synonyms]: AdditiveRow,
   additiveFunction: AdditiveFunction,
@@ -53,7 +36,7 @@ function buildAdditive(
   return {
     code,
     name: { es, en },
-    synonyms: [...synonyms, ...[es, ...synonyms].flatMap(listAdjectiveForms)],
+    synonyms,
     functionName: functionNames[additiveFunction],
     isSweetener: additiveFunction === 'sweetener',
     ...(assessmentsByCode.get(code) ?? { risk: 'notAssessed', evidence: null }),
