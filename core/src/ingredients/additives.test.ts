@@ -75,3 +75,28 @@ describe('substances that are additives only in context', () => {
     ['hierro, antioxidante (ácido ascórbico), zinc', 'E300'],
   ]);
 });
+
+describe('damaged additive names', () => {
+  testCases([
+    ['agua, doruro de calcio', 'E509'],
+    ['agua, glulamalo monosódico', 'E621'],
+    ['conservante (sirato de potasio)', 'E202'],
+    ['agua, sucralos', 'E955'],
+    ['agua, stevial', 'E960'],
+    ['red no, 3, blue no,, 1', 'E127 E133'],
+    ['ácido cítrico, ácido aspártico, leucina', 'E330'],
+    ['antioxidante, extracto de serbal', ''],
+    ['whole sanitary milk', ''],
+  ]);
+});
+
+describe('a color class in an item of its own', () => {
+  testCases([
+    ['sal, colorante, cúrcuma', 'E100'],
+    ['colorante annato, cúrcuma', 'E160b'],
+  ]);
+});
+
+describe('an additive whose brackets name the mineral that it supplies', () => {
+  testCases([['arroz, fosfato tricálcico (calcio, fósforo), sal', '']]);
+});

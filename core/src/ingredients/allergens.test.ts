@@ -163,3 +163,63 @@ describe('evidence', () => {
     expect(spans).toEqual(['HARINA DE TRIGO', 'leche']);
   });
 });
+
+describe('damaged allergen names', () => {
+  testCases([
+    ['lecitina de siya', 'soy'],
+    ['almidón de trgo', 'gluten'],
+    ['jarabe de maia', ''],
+    ['alrnendras, rnaní', 'treeNuts peanut'],
+    ['CONTIENE MAN LECHE', 'peanut milk'],
+    ['enzima (cuaju)', ''],
+  ]);
+});
+
+describe('allergens that lost their comma', () => {
+  testCases([
+    ['HARINA AZUCAR COCO SAL', 'gluten'],
+    ['HARINA DE ARROZ AZUCAR SAL', ''],
+    ['rice flour sugar salt', ''],
+    ['harina huevo, sal', 'gluten egg'],
+    ['azúcar crema fresa sal', 'milk'],
+    ['sugar almonds milk cocoa', 'treeNuts milk'],
+  ]);
+});
+
+describe('a filling with its own recipe', () => {
+  testCases([
+    ['crema [azúcar, grasa vegetal]', ''],
+    ['crema [azúcar, leche]', 'milk'],
+    ['crema de vainilla (azúcar, aceite)', ''],
+    ['crema de vainilla, azúcar', 'milk'],
+    ['nougat (azúcar, clara de huevo)', 'egg'],
+  ]);
+});
+
+describe('the source of a natural flavor', () => {
+  testCases([
+    ['sabor natural de mantequilla', 'milk'],
+    ['sabor natural a mantequilla', ''],
+  ]);
+});
+
+describe('disclaimed claims', () => {
+  testCases([
+    ['Cacao. No garantizamos que esté libre de maní.', '~peanut'],
+    ['Arroz. No certificado libre de gluten.', '~gluten'],
+    ['Cocoa. Not made in a peanut free facility.', '~peanut'],
+    ['Cacao. No podemos garantizar la ausencia de maní. Sin gluten.', '~peanut'],
+    ['Cacao. Elaborado en una planta libre de maní.', ''],
+  ]);
+});
+
+describe('a precautionary statement in the middle of a list', () => {
+  testCases([
+    ['arroz puede contener trazas de soya, mantequilla, huevo, azúcar', 'milk egg ~soy'],
+    ['arroz puede contener maní, soya y nuez, huevo, sal', 'egg ~peanut ~soy ~treeNuts'],
+    ['relleno (arroz. Puede contener maní), leche', 'milk ~peanut'],
+    ['Arroz. Puede contener maní, leche, chocolate, miel, huevo', '~peanut ~milk ~egg'],
+    ['Puede contener maní Ingredientes leche, cacao', 'milk ~peanut'],
+    ['aceite puede contener uno o más de: palma, girasol, leche', 'milk'],
+  ]);
+});

@@ -1,5 +1,6 @@
 import { assessList } from './assess-list.ts';
 import { hasUnreadableAllergen } from './has-unreadable-allergen.ts';
+import { isTruncated } from './is-truncated.ts';
 import { maxIngredientsTextLength, parseList } from './parse-list.ts';
 import { isPresent, type Phrase } from './term.ts';
 import type { IngredientAnalysis } from './types.ts';
@@ -29,7 +30,10 @@ export function analyzeIngredients(text: string): IngredientAnalysis {
   for (const phrase of list.phrases) addFindings(findings, phrase);
 
   const foundAllergens = findings.allergens.map(({ allergen }) => allergen);
-  const isFullyRead = text.length <= maxIngredientsTextLength && !hasUnreadableAllergen(list, foundAllergens);
+  const isFullyRead =
+    text.length <= maxIngredientsTextLength &&
+    !isTruncated(list.phrases) &&
+    !hasUnreadableAllergen(list, foundAllergens);
   const { isUsable, isSinglePlainFood } = assessList(list.items);
   return {
     isUsable: isFullyRead && isUsable,

@@ -21,13 +21,8 @@ export function assessList(items: Item[]): ListAssessment {
 
   const recognizedShare = ingredientItems.length / (ingredientItems.length + unrecognizedCount);
   const namesIngredient = ingredientItems.some((phrases) => phrases.some(provesList));
-  // A text that begins with "de" has lost its beginning.
-  const isTruncated = items[0]?.phrases[0]?.term.entryName === 'de';
   const isUsable =
-    namesIngredient &&
-    !isTruncated &&
-    !isProductName(ingredientItems) &&
-    recognizedShare >= minRecognizedShare;
+    namesIngredient && !isProductName(ingredientItems) && recognizedShare >= minRecognizedShare;
   const hasOneItem = ingredientItems.length === 1 && unrecognizedCount === 0;
   return { isUsable, isSinglePlainFood: isUsable && hasOneItem && isPlainFood(items) };
 }
@@ -94,6 +89,7 @@ function isPlainFood(items: Item[]): boolean {
   const ingredients = phrases.filter((phrase) => isListed(phrase) && isIngredient(phrase));
   const foods = new Set(ingredients.filter(({ term }) => term.kind === 'food').map(({ term }) => term));
   const arePlain = ingredients.every((phrase) => hasKind(phrase, ['food', 'form']));
+  const isPrepared = phrases.some((phrase) => isListed(phrase) && phrase.term.isPreparation);
   const hasUnknownWord = selectListItems(items).some((item) =>
     item.phrases.some((phrase) => isListed(phrase) && hasKind(phrase, ['unknown'])),
   );
@@ -103,5 +99,5 @@ function isPlainFood(items: Item[]): boolean {
     ({ statement, term }) => (statement === 'contains' && term.allergens) || [],
   );
   const hasOtherAllergen = declaredAllergens.some((allergen) => !ownAllergens.includes(allergen));
-  return arePlain && foods.size <= 1 && !hasUnknownWord && !hasOtherAllergen;
+  return arePlain && !isPrepared && foods.size <= 1 && !hasUnknownWord && !hasOtherAllergen;
 }

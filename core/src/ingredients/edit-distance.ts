@@ -30,3 +30,21 @@ export function isWithinEditDistance(
     (isTransposed && isWithinEditDistance(left, right, remainingCount, leftIndex + 2, rightIndex + 2))
   );
 }
+
+/** Sets one bit for each distinct letter of `spelling`. */
+export function createLetterMask(spelling: string): number {
+  let mask = 0;
+  for (let index = 0; index < spelling.length; index++) mask |= 1 << (spelling.charCodeAt(index) % 32);
+  return mask;
+}
+
+/**
+ * Counts the letters of `mask` that `otherMask` lacks. An edit introduces at most one, so the count is a
+ * lower bound of the edit distance, and rejects most pairs of words without a comparison.
+ */
+export function countNewLetters(mask: number, otherMask: number): number {
+  let count = 0;
+  for (let remainingMask = mask & ~otherMask; remainingMask !== 0; remainingMask &= remainingMask - 1)
+    count++;
+  return count;
+}

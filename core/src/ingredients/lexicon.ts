@@ -1,10 +1,16 @@
 import { additives } from '../additives/index.ts';
 import { createAdditiveTerm } from './additive-terms.ts';
+import { createLetterMask } from './edit-distance.ts';
 import { createWordKey, foldText } from './normalize-word.ts';
 import { buildSpellingIndex, type SpellingIndex } from './spelling-index.ts';
 import { createTerm, type Term } from './term.ts';
-import { tokenize } from './tokenize.ts';
-import { additiveSpellings, equivalentWords, sourceAllergenWords } from './vocabulary/additive-spellings.ts';
+import { createWordToken, tokenize, type Token } from './tokenize.ts';
+import {
+  additiveSpellings,
+  equivalentWords,
+  frequentAdditiveCodes,
+  sourceAllergenWords,
+} from './vocabulary/additive-spellings.ts';
 import { optionalWords } from './vocabulary/grammar.ts';
 import { vocabulary } from './vocabulary/index.ts';
 import { splitEntries } from './vocabulary/notation.ts';
@@ -15,6 +21,13 @@ export interface PhraseNode {
   children?: Map<string, PhraseNode>;
 }
 
+export interface AdditiveName {
+  term: Term;
+  /** The keys of the name's words, without spaces. */
+  spelling: string;
+  letterMask: number;
+}
+
 export interface Lexicon {
   root: PhraseNode;
   /** Maps the key of every known word to the key of its canonical form. */
@@ -22,6 +35,8 @@ export interface Lexicon {
   spellingIndex: SpellingIndex;
   /** The keys that a phrase may contain without their being in the trie. */
   optionalKeys: Set<string>;
+  /** By first letter. */
+  frequentAdditiveNames: Map<string, AdditiveName[]>;
 }
 
 let cachedLexicon: Lexicon | undefined;
@@ -31,11 +46,17 @@ export function getLexicon(): Lexicon {
   return (cachedLexicon ??= buildLexicon());
 }
 
+/** Builds the lexicon ahead of the first analysis. Call it while the app is idle. */
+export function prepareAnalyzer(): void {
+  getLexicon();
+}
+
 function buildLexicon(): Lexicon {
   const root = createNode();
   const words = createWordRegistry();
   const optionalKeys = new Set(optionalWords.flatMap(words.listKeys));
   const sourceAllergenKeys = new Set(sourceAllergenWords.flatMap(words.listKeys));
+  const frequentAdditiveNames = new Map<string, AdditiveName[]>();
 
   for (const { code, name, synonyms } of additives) {
     const term = createAdditiveTerm(code);
@@ -47,7 +68,11 @@ function buildLexicon(): Lexicon {
     ]) {
       const keys = words.listKeys(phrase.replace('No.', '')).filter((key) => !optionalKeys.has(key));
       // "Lecitina de soya" is matched as two terms, so that the additive does not hide the allergen.
-      if (!keys.some((key) => sourceAllergenKeys.has(key))) addPhrase(root, keys, term);
+      if (keys.some((key) => sourceAllergenKeys.has(key))) continue;
+      addPhrase(root, keys, term);
+      // Any "extracto de ..." would be within a few edits of another.
+      if (frequentAdditiveCodes.has(code) && !/extract/i.test(phrase))
+        addAdditiveName(frequentAdditiveNames, keys.join(''), term);
     }
   }
   // A later entry replaces an earlier one, so the vocabulary decides the names that need context.
@@ -58,7 +83,13 @@ function buildLexicon(): Lexicon {
     }
   }
   const { canonicalKeys, keysByWord } = words;
-  return { root, canonicalKeys, optionalKeys, spellingIndex: buildSpellingIndex(keysByWord) };
+  return {
+    root,
+    canonicalKeys,
+    optionalKeys,
+    frequentAdditiveNames,
+    spellingIndex: buildSpellingIndex(keysByWord),
+  };
 }
 
 /** Converts phrases to keys, tokenizing each distinct word once, and records the words that it has seen. */
@@ -68,7 +99,7 @@ function createWordRegistry() {
   const keysByFragment = new Map<string, string[]>();
 
   const registerFragment = (fragment: string) => {
-    const keys = tokenize(fragment).map(({ type, text, key }) => {
+    const keys = tokenizeFragment(fragment).map(({ type, text, key }) => {
       const canonicalKey = canonicalKeys.get(key) ?? key;
       canonicalKeys.set(key, canonicalKey);
       if (type === 'word') keysByWord.set(text, canonicalKey);
@@ -77,14 +108,31 @@ function createWordRegistry() {
     keysByFragment.set(fragment, keys);
     return keys;
   };
-  const listKeys = (phrase: string) =>
-    phrase.split(/\s+/).flatMap((fragment) => keysByFragment.get(fragment) ?? registerFragment(fragment));
+  const listKeys = (phrase: string) => {
+    const keys: string[] = [];
+    for (const fragment of phrase.split(/\s+/)) {
+      keys.push(...(keysByFragment.get(fragment) ?? registerFragment(fragment)));
+    }
+    return keys;
+  };
 
   for (const [canonicalWord = '', ...variants] of splitEntries(foldText(equivalentWords))) {
     for (const variant of variants) canonicalKeys.set(createWordKey(variant), createWordKey(canonicalWord));
     variants.forEach(listKeys);
   }
   return { canonicalKeys, keysByWord, listKeys };
+}
+
+/** Nearly every fragment is one word, for which the tokenizer's pattern is needless work. */
+function tokenizeFragment(fragment: string): Token[] {
+  const text = foldText(fragment);
+  return /^[a-z]+$/.test(text) ? [createWordToken(text, 0, text.length)] : tokenize(fragment);
+}
+
+function addAdditiveName(namesByLetter: Map<string, AdditiveName[]>, spelling: string, term: Term): void {
+  const names = namesByLetter.get(spelling.charAt(0)) ?? [];
+  names.push({ term, spelling, letterMask: createLetterMask(spelling) });
+  namesByLetter.set(spelling.charAt(0), names);
 }
 
 function createNode(): PhraseNode {

@@ -10,19 +10,17 @@ export function markFlavors(phrases: Phrase[]): void {
 
     const nameIndex = skipKinds(phrases, index + 1, ['flavorQualifier', 'link']);
     const name = phrases[nameIndex];
+    const connectingPhrases = phrases.slice(index + 1, nameIndex);
     if (name?.term.kind === 'open') listBracketedNames(phrases, nameIndex).forEach(markUnlessAllergenSource);
-    else if (isImitation(phrases.slice(index + 1, nameIndex))) markFlavorName(name);
-    else markUnlessAllergenSource(name);
+    // Without a link, a comma may have been lost: "sabor artificial leche entera".
+    else if (!hasKind(connectingPhrases.at(-1), ['link'])) markUnlessAllergenSource(name);
+    else if (name?.term.isCompound || !introducesSource(connectingPhrases)) markFlavorName(name);
   });
 }
 
-/**
- * "Sabor a maní" imitates peanut. "Sabor natural de maní" is made from it, and "sabor artificial
- * leche entera" may have lost a comma.
- */
-function isImitation(connectingPhrases: Phrase[]): boolean {
-  const connector = connectingPhrases.map(({ term }) => term.entryName).join(' ');
-  return hasKind(connectingPhrases.at(-1), ['link']) && connector !== 'natural de';
+/** "Sabor a maní" imitates peanut, and "sabor natural de maní" is made from it. */
+function introducesSource(connectingPhrases: Phrase[]): boolean {
+  return connectingPhrases.map(({ term }) => term.entryName).join(' ') === 'natural de';
 }
 
 /** Returns nothing when the brackets hold the flavoring's own ingredients instead of a few names. */

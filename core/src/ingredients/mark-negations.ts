@@ -6,8 +6,13 @@ import { hasKind, isIngredient, isSeparator, skipKinds, type Phrase } from './te
  */
 export function markNegations(phrases: Phrase[]): void {
   let sentenceHasIngredient = false;
+  let isDisclaimed = false;
   phrases.forEach((phrase, index) => {
     const { kind } = phrase.term;
+    if (phrase.term.isDisclaimer) isDisclaimed = true;
+    if (kind === 'period') isDisclaimed = false;
+    else if (isDisclaimed) return;
+
     if (kind === 'negation' || kind === 'listNegation') {
       const endIndex = findNegationEnd(phrases, index, !sentenceHasIngredient);
       for (const negatedPhrase of phrases.slice(index + 1, endIndex)) negatedPhrase.statement = 'negation';

@@ -17,7 +17,8 @@ export function markStatements(phrases: Phrase[]): void {
       statement = outerStatements.pop() ?? statement;
     } else if (kind === 'period' || kind === 'listHeader') {
       statement = 'ingredients';
-      outerStatements = [];
+      // The sentence may have ended inside brackets: "relleno (arroz. Puede contener maní), leche".
+      outerStatements = outerStatements.length > 0 ? ['ingredients'] : [];
       sentenceHasIngredient = false;
     } else if (kind === 'traceMarker') {
       statement = 'traces';
@@ -29,6 +30,7 @@ export function markStatements(phrases: Phrase[]): void {
       if (statement !== 'traces' || hasKind(phrases[index - 1], ['comma'])) statement = 'notice';
     } else if (statement === 'traces' && resumesIngredientList(phrase, phrases[index - 1])) {
       statement = 'ingredients';
+      for (const listedPhrase of listPhrasesAfterTraces(phrases, index)) listedPhrase.statement = statement;
     } else if (statement === 'notice' && sentenceHasIngredient && startsItem(phrase, phrases[index - 1])) {
       // The marker was a remark inside the list: "ácido ascórbico para conservar el color, crema".
       statement = 'ingredients';
@@ -42,8 +44,28 @@ function startsItem(phrase: Phrase, previousPhrase: Phrase | undefined): boolean
   return isIngredient(phrase) && hasKind(previousPhrase, ['comma']);
 }
 
-/** No label warns of traces of salt or sugar, so such an item shows that the list has resumed. */
+/**
+ * No label warns of traces of salt or sugar, so such an item shows that the list has resumed. So does a
+ * header that lost its colon: "trazas de maní Ingredientes leche".
+ */
 function resumesIngredientList({ term }: Phrase, previousPhrase: Phrase | undefined): boolean {
-  if (term.allergens || term.kind === 'additive' || !hasKind(previousPhrase, ['comma'])) return false;
+  if (term.entryName === 'ingrediente') return previousPhrase?.term.allergens !== undefined;
+  // Sulfites, chocolate and honey add sodium or sugar, and labels do warn of them.
+  const mayBeTrace = term.allergens ?? term.isCompound ?? term.animal ?? term.kind === 'additive';
+  if (mayBeTrace || !hasKind(previousPhrase, ['comma'])) return false;
   return term.adds?.some((addition) => addition === 'salt' || addition === 'sugar') ?? false;
+}
+
+/**
+ * Returns the phrases between a precautionary statement and the item at `resumeIndex`. The statement ends
+ * at the first comma after its last "y", or else at its first comma: "trazas de soya, huevo, azúcar".
+ */
+function listPhrasesAfterTraces(phrases: Phrase[], resumeIndex: number): Phrase[] {
+  if (!hasKind(phrases[resumeIndex - 1], ['comma'])) return [];
+  let commaIndex = resumeIndex;
+  for (let index = resumeIndex - 1; phrases[index]?.statement === 'traces'; index--) {
+    if (hasKind(phrases[index], ['traceMarker', 'and', 'open', 'close'])) break;
+    if (hasKind(phrases[index], ['comma'])) commaIndex = index;
+  }
+  return phrases.slice(commaIndex, resumeIndex);
 }

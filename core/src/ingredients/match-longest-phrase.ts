@@ -11,6 +11,16 @@ export interface PhraseMatch {
   endIndex: number;
 }
 
+/** What the preceding phrases lead a reader to expect. */
+export interface MatchContext {
+  /** After "contiene" or "trazas". */
+  isInDeclaration: boolean;
+  /** After an additive or its class. */
+  isInEnumeration: boolean;
+  /** After "lecitina de" or "aceite de". */
+  isSource: boolean;
+}
+
 /** A shorter word is one edit away from too many real words to be corrected on its own: "huevo", "nuevo". */
 const minCorrectedLength = 7;
 /** For the names that nearly every label has: "gluten", "azúcar". */
@@ -21,24 +31,26 @@ const minDoubleTypoLength = 6;
 const maxSkippedTokenCount = 2;
 
 /**
- * Returns the longest phrase that starts at `tokens[index]`. With `expectsAllergen`, as after
- * "contiene", even a short word is corrected to the name of an allergen.
+ * Returns the longest phrase that starts at `tokens[index]`. In a declaration and as a source, even
+ * a short word is corrected to the name of an allergen.
  */
 export function matchLongestPhrase(
   tokens: LexiconToken[],
   index: number,
   lexicon: Lexicon,
-  expectsAllergen: boolean,
+  { isInDeclaration, isSource }: MatchContext,
 ): PhraseMatch | undefined {
   const token = tokens[index];
   if (!token?.corrections) {
     const match = matchContinuation(tokens, index, lexicon, lexicon.root);
     const firstTerm = lexicon.root.children?.get(token?.key ?? '')?.term;
+    const mayLackComma = isInDeclaration || token?.text.endsWith('s');
     const isSplit =
-      expectsAllergen && match && firstTerm?.allergens && endsWithOtherAllergen(match, tokens, lexicon);
+      mayLackComma && match && firstTerm?.allergens && endsWithOtherAllergen(match, tokens, lexicon);
     return isSplit ? { term: firstTerm, endIndex: index + 1 } : match;
   }
 
+  const expectsAllergen = isInDeclaration || (isSource && !mayBeOtherFood(token, lexicon));
   let bestMatch: PhraseMatch | undefined;
   for (const correction of token.corrections) {
     const node = lexicon.root.children?.get(correction.key);
@@ -53,7 +65,7 @@ export function matchLongestPhrase(
   return bestMatch;
 }
 
-/** Allergen statements often omit commas, so "contains soy milk" declares two allergens. */
+/** "Contains soy milk" and "almonds milk" are two allergens that lost their comma. */
 function endsWithOtherAllergen({ term, endIndex }: PhraseMatch, tokens: LexiconToken[], { root }: Lexicon) {
   const lastTerm = root.children?.get(tokens[endIndex - 1]?.key ?? '')?.term;
   return (
@@ -61,13 +73,22 @@ function endsWithOtherAllergen({ term, endIndex }: PhraseMatch, tokens: LexiconT
   );
 }
 
+/** In "jarabe de maia", the word is as close to "maíz" as to "manía". */
+function mayBeOtherFood({ corrections = [] }: LexiconToken, { root }: Lexicon): boolean {
+  return corrections.some(({ key }) => {
+    const term = root.children?.get(key)?.term;
+    return term?.kind === 'food' && !term.allergens;
+  });
+}
+
 function isPlausibleTypo(token: LexiconToken, { spelling }: KnownWord, term: Term, expectsAllergen: boolean) {
   if (term.isForeign && term.allergens) return false;
   if (spelling.length >= minCorrectedLength) return true;
   if (term.kind === 'food' && term.adds) return spelling.length >= minCorrectedCommonNameLength;
-  if (!term.isAllergenName || spelling.length < minExtendedAllergenNameLength) return false;
-  // OCR reads a closing bracket as a letter: "soyal".
+  // OCR reads a closing bracket as a letter: "soyal", "stevial".
   const hasExtraCharacter = createSpelling(token.text).length > spelling.length;
+  if (term.kind === 'additive') return hasExtraCharacter && spelling.length >= minCorrectedCommonNameLength;
+  if (!term.isAllergenName || spelling.length < minExtendedAllergenNameLength) return false;
   return expectsAllergen || hasExtraCharacter || spelling.length >= minCorrectedCommonNameLength;
 }
 
@@ -120,6 +141,6 @@ function selectMatch(current: PhraseMatch | undefined, candidate: PhraseMatch | 
   return hasFinding(candidate.term) && !hasFinding(current.term) ? candidate : current;
 }
 
-function hasFinding({ additiveCode, allergens }: Term): boolean {
+export function hasFinding({ additiveCode, allergens }: Term): boolean {
   return additiveCode !== undefined || allergens !== undefined;
 }

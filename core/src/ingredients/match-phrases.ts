@@ -1,8 +1,15 @@
 import type { Lexicon, PhraseNode } from './lexicon.ts';
 import { matchBareCode, matchPrefixedCode } from './match-additive-code.ts';
-import { matchContinuation, matchLongestPhrase, type PhraseMatch } from './match-longest-phrase.ts';
+import { matchDamagedAdditive } from './match-damaged-additive.ts';
+import {
+  hasFinding,
+  matchContinuation,
+  matchLongestPhrase,
+  type MatchContext,
+  type PhraseMatch,
+} from './match-longest-phrase.ts';
 import type { LexiconToken } from './repair-words.ts';
-import { createTerm, hasKind, isIngredient, isSeparator, type Phrase } from './term.ts';
+import { createTerm, hasKind, isIngredient, isSeparator, isSourceIndex, type Phrase } from './term.ts';
 
 const numberTerm = createTerm({ kind: 'number' });
 const descriptorTerm = createTerm({ kind: 'descriptor' });
@@ -19,11 +26,16 @@ interface Enumeration {
 export function matchPhrases(tokens: LexiconToken[], lexicon: Lexicon): Phrase[] {
   const phrases: Phrase[] = [];
   let enumeration: Enumeration | undefined;
-  let expectsAllergen = false;
+  let isInDeclaration = false;
   let index = 0;
   for (let token = tokens[0]; token; token = tokens[index]) {
+    const context = {
+      isInDeclaration,
+      isInEnumeration: enumeration !== undefined,
+      isSource: isSourceIndex(phrases, phrases.length),
+    };
     const codeMatch = matchPrefixedCode(tokens, index);
-    const fullMatch = codeMatch ?? matchLongestPhrase(tokens, index, lexicon, expectsAllergen);
+    const fullMatch = codeMatch ?? matchName(tokens, index, lexicon, context);
     const abbreviatedMatch = enumeration && matchAbbreviation(tokens, index, lexicon, enumeration, fullMatch);
     const { term, endIndex } = abbreviatedMatch ?? fullMatch ?? matchSingleToken(token, index);
     const phrase: Phrase = {
@@ -37,8 +49,8 @@ export function matchPhrases(tokens: LexiconToken[], lexicon: Lexicon): Phrase[]
     phrases.push(phrase);
     index = endIndex;
 
-    if (hasKind(phrase, ['containsMarker', 'traceMarker'])) expectsAllergen = true;
-    if (hasKind(phrase, ['period', 'close', 'noticeMarker'])) expectsAllergen = false;
+    if (hasKind(phrase, ['containsMarker', 'traceMarker'])) isInDeclaration = true;
+    if (hasKind(phrase, ['period', 'close', 'noticeMarker'])) isInDeclaration = false;
     if (abbreviatedMatch) continue;
     if (term.kind === 'additive' || term.kind === 'additiveClass') {
       // A one-word additive leaves the head in force: "gomas (xantan, guar y tara)".
@@ -52,6 +64,14 @@ export function matchPhrases(tokens: LexiconToken[], lexicon: Lexicon): Phrase[]
     }
   }
   return phrases;
+}
+
+/** Prefers the longest phrase. A damaged additive replaces it only when it covers more words. */
+function matchName(tokens: LexiconToken[], index: number, lexicon: Lexicon, context: MatchContext) {
+  const match = matchLongestPhrase(tokens, index, lexicon, context);
+  if (match && (match.endIndex > index + 1 || hasFinding(match.term))) return match;
+  const damagedMatch = matchDamagedAdditive(tokens, index, lexicon, context);
+  return damagedMatch && damagedMatch.endIndex > (match?.endIndex ?? index) ? damagedMatch : match;
 }
 
 function continuesEnumeration(phrase: Phrase): boolean {
@@ -77,9 +97,10 @@ function matchAbbreviation(
   if (codeMatch) return codeMatch;
   if (!headNode || fullMatch?.term.kind === 'additive' || fullMatch?.term.allergens) return undefined;
 
-  // After a comma, a food or a mineral is an item of its own: "carbonato de sodio, calcio, hierro".
+  // A food is an item of its own, and so is a mineral after a comma or a bracket: "fosfato tricálcico (calcio)".
+  const startsItem = [',', '('].includes(tokens[index - 1]?.key ?? '');
   const isOwnItem = fullMatch !== undefined && isIngredient(fullMatch);
-  if (isOwnItem && (fullMatch.term.kind !== 'nutrient' || tokens[index - 1]?.key === ',')) return undefined;
+  if (isOwnItem && (fullMatch.term.kind !== 'nutrient' || startsItem)) return undefined;
   const match = matchContinuation(tokens, index, lexicon, headNode);
   return match?.term.additiveCode && match.endIndex >= (fullMatch?.endIndex ?? 0) ? match : undefined;
 }

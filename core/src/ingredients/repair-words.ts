@@ -2,15 +2,16 @@ import type { Lexicon } from './lexicon.ts';
 import { createWordKey } from './normalize-word.ts';
 import { listCorrections, type KnownWord } from './spelling-index.ts';
 import { createWordToken, type Token } from './tokenize.ts';
-import { chemicalPrefixes, shortSplitParts } from './vocabulary/word-parts.ts';
+import { chemicalPrefixes, ocrMisreadings, shortSplitParts } from './vocabulary/word-parts.ts';
 
 export interface LexiconToken extends Token {
   /** Defined for a word that the lexicon lacks: the known words that are one edit away. */
   corrections?: KnownWord[];
 }
 
-const minCorrectedWordLength = 4;
-const maxRepairedWordLength = 30;
+const minCorrectedWordLength = 3;
+const minMisreadWordLength = 4;
+const maxRepairedWordLength = 40;
 const minMistypedJoinLength = 8;
 const minJoinedLength = 4;
 const minSplitPartLength = 4;
@@ -30,17 +31,29 @@ export function repairWords(tokens: Token[], lexicon: Lexicon): LexiconToken[] {
 
 function repairWord(token: Token, lexicon: Lexicon): LexiconToken[] {
   if (token.type !== 'word') return [token];
-  const key = lexicon.canonicalKeys.get(token.key);
+  if (token.text.length > maxRepairedWordLength) return [createLexiconToken(token, token.key, [])];
+  const key = lexicon.canonicalKeys.get(token.key) ?? findMisreadKey(token, lexicon);
   if (key) return [key === token.key ? token : createLexiconToken(token, key)];
-  if (token.text.length < minCorrectedWordLength || token.text.length > maxRepairedWordLength) {
-    return [createLexiconToken(token, token.key, [])];
-  }
+  if (token.text.length < minCorrectedWordLength) return [createLexiconToken(token, token.key, [])];
   const corrections = listCorrections(token, lexicon.spellingIndex);
   // A lost space before or after "y" is more likely than a typo: "trigoy".
   const parts = corrections.length === 0 || /^y|y$/.test(token.text) ? splitWord(token, lexicon) : undefined;
   return (
     parts?.flatMap((part) => repairWord(part, lexicon)) ?? [createLexiconToken(token, token.key, corrections)]
   );
+}
+
+/** Returns the key of the known word that OCR read as `text` by merging or splitting letters: "alrnendra". */
+function findMisreadKey({ text }: Token, { canonicalKeys }: Lexicon): string | undefined {
+  if (text.length < minMisreadWordLength) return undefined;
+  for (const [misreading, letters] of ocrMisreadings) {
+    for (let index = text.indexOf(misreading); index >= 0; index = text.indexOf(misreading, index + 1)) {
+      const word = text.slice(0, index) + letters + text.slice(index + misreading.length);
+      const key = canonicalKeys.get(createWordKey(word));
+      if (key) return key;
+    }
+  }
+  return undefined;
 }
 
 function createLexiconToken(

@@ -1,11 +1,10 @@
-import { isWithinEditDistance } from './edit-distance.ts';
+import { countNewLetters, createLetterMask, isWithinEditDistance } from './edit-distance.ts';
 import { createSpelling } from './normalize-word.ts';
 import type { Token } from './tokenize.ts';
 
 export interface KnownWord {
   key: string;
   spelling: string;
-  /** One bit for each distinct letter of `spelling`. */
   letterMask: number;
 }
 
@@ -13,6 +12,7 @@ export interface KnownWord {
 export type SpellingIndex = Map<string, KnownWord[]>;
 
 const affixLength = 2;
+const minEditedWordLength = 4;
 /** A word of this length is still unambiguous with two errors. */
 const minDoubleTypoLength = 10;
 
@@ -38,6 +38,14 @@ export function buildSpellingIndex(keysByWord: Map<string, string>): SpellingInd
 export function listCorrections(token: Token, index: SpellingIndex): KnownWord[] {
   const spelling = createSpelling(token.text);
   const corrections = listWithinDistance(spelling, index, 1);
+  // In a very short word, any edit but a lost letter yields another word: "man" is "maní", and not "pan".
+  if (token.text.length < minEditedWordLength) {
+    return corrections.filter((word) => word.spelling.length > spelling.length);
+  }
+  // A word that lost its last letter may only look like a plural: "sucralos".
+  if (corrections.length === 0 && token.text.endsWith('s')) {
+    corrections.push(...listWithinDistance(`${spelling}s`, index, 1));
+  }
   if (corrections.length > 0 || spelling.length < minDoubleTypoLength) return corrections;
   return listWithinDistance(spelling, index, 2).filter((word) => word.spelling.length >= minDoubleTypoLength);
 }
@@ -48,22 +56,9 @@ function listWithinDistance(spelling: string, index: SpellingIndex, maxEditCount
   const letterMask = createLetterMask(spelling);
   for (const affix of listAffixes(spelling)) {
     for (const word of index.get(affix) ?? []) {
-      // Each edit introduces at most one new letter, which rejects most words without a comparison.
-      if (countBits(letterMask & ~word.letterMask) > maxEditCount || words.includes(word)) continue;
+      if (countNewLetters(letterMask, word.letterMask) > maxEditCount || words.includes(word)) continue;
       if (isWithinEditDistance(spelling, word.spelling, maxEditCount)) words.push(word);
     }
   }
   return words.sort((left, right) => right.spelling.length - left.spelling.length);
-}
-
-function createLetterMask(spelling: string): number {
-  let mask = 0;
-  for (let index = 0; index < spelling.length; index++) mask |= 1 << (spelling.charCodeAt(index) % 32);
-  return mask;
-}
-
-function countBits(mask: number): number {
-  let count = 0;
-  for (let remainingMask = mask; remainingMask !== 0; remainingMask &= remainingMask - 1) count++;
-  return count;
 }

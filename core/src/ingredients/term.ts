@@ -65,6 +65,10 @@ export interface Term {
   isAllergenName?: boolean;
   /** The name stands for every source of its allergen: "lácteos", but not "lactosa". */
   coversAllergen?: boolean;
+  /** A trace marker that withdraws the claims of its sentence: "no garantizamos que esté libre de maní". */
+  isDisclaimer?: boolean;
+  /** A descriptor that takes its food beyond minimal processing: "ahumado", "dulce". */
+  isPreparation?: boolean;
   /** In a language other than Spanish or English: it raises findings but counts as unrecognized. */
   isForeign?: boolean;
 }
@@ -85,6 +89,8 @@ export function createTerm(traits: Term): Term {
     isCompound: traits.isCompound,
     isAllergenName: traits.isAllergenName,
     coversAllergen: traits.coversAllergen,
+    isDisclaimer: traits.isDisclaimer,
+    isPreparation: traits.isPreparation,
     isForeign: traits.isForeign,
   } satisfies Record<keyof Term, unknown>;
 }
@@ -128,4 +134,11 @@ export function skipKinds(phrases: Phrase[], startIndex: number, kinds: readonly
 
 export function hasKind(phrase: Phrase | undefined, kinds: readonly TermKind[]): boolean {
   return phrase !== undefined && kinds.includes(phrase.term.kind);
+}
+
+/** Tests whether `index` follows an ingredient and "de", and so holds its source: "lecitina de soya". */
+export function isSourceIndex(phrases: Phrase[], index: number): boolean {
+  const previousName = phrases[index - 1]?.term.entryName;
+  if (previousName === 'pasta de') return true;
+  return previousName === 'de' && hasKind(phrases[index - 2], ['form', 'processed', 'additive']);
 }

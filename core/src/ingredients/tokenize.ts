@@ -12,8 +12,8 @@ export interface Token extends TextSpan {
 const letter = 'a-zA-ZÀ-ÖØ-öø-ɏ\\u0300-\\u036f\\u0370-\\u1fff\\u3040-\\ud7ff\\ufb00-\\ufb06';
 const tokenPattern = new RegExp(
   [
-    // Ignored: an HTML entity, "FD&C", a percentage other than 0, and the period of "No. 5".
-    '(&(?:#\\d+|quot|apos|lt|gt|amp|nbsp);|\\b[fF]\\.?[dD]\\.? ?(?:&amp;|[&yY8])? ?[cC](?![a-mo-zA-MO-Z])\\.?|(?!0 ?%)\\d{1,3}(?:[.,]\\d{1,4})? ?%|(?<=\\b[nN](?:[oO°º]|ro|RO)?)\\.(?= ?\\d))',
+    // Ignored: an HTML entity, "FD&C", a percentage other than 0, and the mark in "No. 5" or "no, 5".
+    '(&(?:#\\d+|quot|apos|lt|gt|amp|nbsp);|\\b[fF]\\.?[dD]\\.? ?(?:&amp;|[&yY8])? ?[cC](?![a-mo-zA-MO-Z])\\.?|(?!0 ?%)\\d{1,3}(?:[.,]\\d{1,4})? ?%|(?<=\\b[nN](?:[oO°º]|ro|RO)?)[.,]{1,2}(?= ?\\d))',
     // A dotted abbreviation ("S.I.N."), or a word in which OCR may have read a letter as 0 or 1.
     `((?:[a-zA-Z]\\.){2,5}[a-zA-Z](?![${letter}])|[${letter}]+(?:[01][${letter}]+)*)`,
     // A separator that precedes three digits divides two additive codes.

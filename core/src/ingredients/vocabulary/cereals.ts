@@ -22,7 +22,7 @@ export const cereals: VocabularyGroup[] = [
     ...gluten,
     kind: 'food',
     hasAllergenFreeVariant: true,
-    phrases: 'avena/oat/oatmeal/harina de avena/salvado de avena/oat flour/oat bran',
+    phrases: 'avena/oat/oatmeal/hojuela de avena/harina de avena/salvado de avena/oat flour/oat bran',
   },
   {
     ...gluten,
@@ -40,7 +40,8 @@ export const cereals: VocabularyGroup[] = [
     ...gluten,
     kind: 'processed',
     phrases: `malta/malt/malted/maltas/extracto de malta/harina de malta, seitán/seitan, gliadina, harina de fuerza,
-      no apto para celíacos/not gluten free`,
+      no apto para celíacos/not gluten free, multicereal, oreo,
+      ${combinePhrases('pasta de, fideos de', 'espinaca, sémola')}`,
   },
   {
     ...gluten,
@@ -50,7 +51,14 @@ export const cereals: VocabularyGroup[] = [
     phrases: `pan/bread, miga de pan/pan rallado/breadcrumb/panko, apanado/apanada/apanadura/empanizado/empanizador/
       rebozado/breaded/breading, galleta/galletita/cookie/biscuit/cracker, oblea/barquillo/wafer, bizcocho/bizcochuelo,
       ponqué/torta/cake, brownie, hojaldre/hojaldrado, crutón/crotón/crouton, pretzel, calado, mogolla, tempura, waffle,
-      masa madre/sourdough, cerveza/beer, granola, muesli, ravioli, bienestarina, pan de maíz`,
+      masa madre/sourdough, cerveza/beer, granola, muesli, ravioli, bienestarina, pan de maíz, miga, croissant,
+      pita, bagel, brioche, muffin, churro, dona/donut, cono, masa de pizza, ramen, udon, ñoqui/gnocchi, canelón`,
+  },
+  {
+    kind: 'processed',
+    allergens: ['gluten', 'egg'],
+    animal: 'product',
+    phrases: `${combinePhrases('pasta/fideo/tallarín', 'al huevo/de huevo')}/egg noodle/egg pasta`,
   },
   {
     kind: 'food',

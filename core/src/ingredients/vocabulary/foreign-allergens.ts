@@ -28,12 +28,18 @@ export const foreignAllergens: VocabularyGroup[] = [
   { ...foreign, allergens: ['soy'], phrases: 'di soia, sojalecithin' },
   { ...foreign, allergens: ['sesame'], phrases: 'gergelim' },
   { ...foreign, allergens: ['fish'], animal: 'flesh', phrases: 'peixe, atum, poisson, thon, tonno, fisch' },
-  { ...foreign, allergens: ['shellfish'], animal: 'flesh', phrases: 'camarão, crevette, gamberi, crostacei' },
+  {
+    ...foreign,
+    allergens: ['shellfish'],
+    animal: 'flesh',
+    phrases: 'camarão, crevette, moule, gamberi, crostacei',
+  },
   {
     // Each is one letter away from a Spanish or English word, which would otherwise be taken as recognized.
     kind: 'descriptor',
     isForeign: true,
     phrases: `açúcar, farinha, óleo, amido, gordura, xarope, corante, fermento químico, milho, cacau, sucre, huile, eau, sel,
-       amidon, farine, poudre,  gomme, tournesol, massa, émulsifiant, zucchero, acqua, olio, aromi, emulsionanti, zucker, wasser, salz`,
+       amidon, farine, poudre,  gomme, tournesol, massa, émulsifiant, zucchero, acqua, olio, aromi, emulsionanti, zucker, wasser, salz,
+      beurre de cacao, manteiga de cacau, leite de coco, lait de coco, noix de coco`,
   },
 ];

@@ -18,9 +18,9 @@ export const optionalWords = [
 ];
 
 const facilities = `planta, equipo, línea, línea de producción, línea de proceso, línea de empaque, instalación,
-  maquinaria, máquina, fábrica, área, establecimiento, ambiente, lugar`;
+  maquinaria, máquina, fábrica, área, establecimiento, ambiente, lugar, sitio`;
 const relativeClauses = `que, donde, en donde, en que, en el que, en la que, en los que, en las que, en el cual,
-  en la cual, en los cuales, en las cuales, compartido, compartida`;
+  en la cual, en los cuales, en las cuales, compartido, compartida, utilizado para, utilizada para`;
 const processingVerbs = `procesa, procesan, elabora, elaboran, maneja, manejan, manipula, manipulan, empaca, empacan,
   envasa, envasan, fabrica, fabrican, produce, producen, utiliza, utilizan`;
 
@@ -46,17 +46,28 @@ export const grammar: VocabularyGroup[] = [
   {
     kind: 'traceMarker',
     phrases: `trazas, contener, traces, trasas, vestigios, indicios, rastros, contaminación cruzada, contacto cruzado, posible presencia,
-      ${combinePhrases('no, no es, no está, no se garantiza, no se garantiza que sea', 'libre de')}, not free,
-      alérgicos a, alérgicos al,
-      ${combinePhrases('puede, pueden, podría, podrían, pudiera', 'contener, tener, presentar, incluir, llegar a contener, contiene')},
+      ${combinePhrases('no, no es, no está', 'libre de')}, not free, not suitable for,
+      alérgicos a, alérgicos al, contacto con, contaminado con, no se descarta, presencia involuntaria,
+      eventualmente contiene, comparte línea, comparte equipo, planta se procesa, planta también,
+      ${combinePhrases('puede, pueden, podría, podrían, pudiera', 'contener, tener, haber, presentar, incluir, llegar a contener, contiene')},
+      planta procesadora de, ${combinePhrases('planta, planta de producción, fábrica', 'procesa, elabora, maneja')},
       ${combinePhrases(facilities, relativeClauses)},
       ${combinePhrases('que también, también se, que también se, donde se, donde también se, que además', processingVerbs)},
       ${combinePhrases('elaborado en, fabricado en, procesado en, empacado en, envasado en', 'equipo, línea, instalaciones')},
       que procesa, procesan, también procesa, procesa productos, processes, misma línea, mismo equipo, misma planta, mismas instalaciones,
-      may contain, might contain, may also contain, can contain, may be present, shared equipment, shared facility,
-      ${combinePhrases('facility, facilities, equipment, plant, factory, line, bakery', 'that, which, where, with, shared, used, handling')},
-      same equipment, same facility, same line, also handles,
+      may contain, might contain, could contain, may also contain, can contain, may be present, shared equipment, shared facility,
+      ${combinePhrases('facility, facilities, equipment, plant, factory, line, bakery', 'that, which, where, with, shared, used, handling, processing')},
+      same equipment, same facility, same line, also handles, that handles, contact with,
       pode conter, traços, peut contenir, può contenere, tracce, spuren`,
+  },
+  {
+    kind: 'traceMarker',
+    isDisclaimer: true,
+    phrases: `no garantiza, no se garantiza, no garantizamos, no certificado, no certificada,
+      ${combinePhrases('no podemos, no se puede, no es posible', 'garantizar, asegurar, descartar')},
+      ${combinePhrases('no elaborado en, no fabricado en, no procesado en', 'planta, una planta, instalaciones')},
+      cannot guarantee, not guarantee, not guaranteed, not certified,
+      ${combinePhrases('not made, not produced, not manufactured, not processed', 'in a')}`,
   },
   { kind: 'negation', phrases: 'sin, no, non, without' },
   {
@@ -78,7 +89,8 @@ export const grammar: VocabularyGroup[] = [
   {
     // Each contains a marker, or resembles one, and is not one.
     kind: 'descriptor',
-    phrases: `que contiene, que contienen, naturalmente contienen, cuales contienen, that contain, containing, siguientes alérgenos, otros alérgenos,
+    phrases: `que contiene, que contienen, que también contienen, puede contener uno o más, may contain one or more,
+      naturalmente contienen, cuales contienen, that contain, containing, siguientes alérgenos, otros alérgenos,
       de alérgenos, sus derivados, apto para celíacos, following allergens, free range, free flowing, cage free, libre pastoreo, minerales traza,
       elementos traza, trace minerals, sem glúten, não contém glúten, sem lactose, sans gluten, senza glutine,
       cero lactosa, 0 lactosa, 0 gluten, glutenfree`,
@@ -94,7 +106,7 @@ export const grammar: VocabularyGroup[] = [
       información nutricional, tamaño de porción, tamaño de la porción, porciones por envase, valores diarios, calorías,
       grasa total, grasa saturada, grasa trans, azúcares totales, carbohidratos, no es fuente, no es una fuente, aporta, ideal para, ideal con, usos, preparación:, sugerencia, recomendaciones, acompañe, agregue,
       mezcle, disuelva, sirva, listo para, información nutrimental, contenido energético, cont net, marca registrada,
-      s.a.s, ltda, industrias, deposite,
+      s.a.s, ltda, industrias, industrias lácteas, deposite,
       keep refrigerated, store in, best before, distributed by, manufactured by, nutrition facts, serving size,
       total fat, saturated fat, trans fat, calories`,
   },

@@ -6,7 +6,7 @@ const egg = { allergens: ['egg'], animal: 'product' } as const;
 
 const cheeses = `mozzarella/mozarela/mozarella, parmesano/parmesan/parmigiano, cheddar, gouda, edam, emmental, gruyere,
   provolone, ricotta/ricota, mascarpone, camembert, brie, roquefort, gorgonzola, feta, manchego, pecorino, grana padano,
-  cottage, burrata, monterey jack`;
+  cottage, burrata, monterey jack, asiago, quark, muenster, colby`;
 
 export const milkAndEgg: VocabularyGroup[] = [
   {
@@ -34,9 +34,10 @@ export const milkAndEgg: VocabularyGroup[] = [
     ...milk,
     kind: 'processed',
     phrases: `queso/keso/cheese, ${cheeses}, ${combinePhrases('queso', cheeses)}, ${combinePhrases('cheddar, parmesan, cream', 'cheese')},
-      queso crema, quesillo, quesito, cuajada/curd, requesón, paneer, yogur/yogurt/yoghurt/yoghourt/yogourt/yogurth,
+      queso crema, quesillo, quesito, quesadillo, quesadilla, cuajada/curd, requesón, paneer, yogur/yogurt/yoghurt/yoghourt/yogourt/yogurth,
       kumis/kumiss, kéfir, skyr, labneh, jocoque, suero costeño, buttermilk/mazada, calostro/colostrum,
-      lactoalbúmina/lactalbúmina/lactalbumin, lactoglobulina/lactoglobulin, lactoferrina/lactoferrin, permeado, wpc, wpi,
+      lactoalbúmina/lactalbúmina/lactalbumin, lactoglobulina/lactoglobulin, lactoferrina/lactoferrin, permeado/permeato, wpc, wpi,
+      albúmina sérica/serum albumin, lactoproteína, lactoreemplazador, ganache, custard,
       bechamel, chantilly, capuchino/cappuccino, pandebono/pan de bono, pandeyuca/pan de yuca, almojábana, buñuelo,
       crema agria/sour cream/crema ácida, half and half,
       ${combinePhrases('y/o', 'vaca/cabra/oveja/búfala')}, milkshake, cheesecake`,
@@ -57,7 +58,12 @@ export const milkAndEgg: VocabularyGroup[] = [
     phrases: `mantequilla/butter, crema de leche/nata/heavy cream/whipping cream, ghee, butteroil/butter oil,
       grasa de leche/grasa láctea/grasa butírica/milkfat/butterfat/milk fat, aceite de mantequilla`,
   },
-  { ...milk, kind: 'processed', isGeneric: true, phrases: 'crema/cream' },
+  {
+    ...milk,
+    kind: 'processed',
+    isGeneric: true,
+    phrases: `crema/cream, ${combinePhrases('crema de', 'vainilla, fresa, limón, café, champiñones')}`,
+  },
   {
     ...milk,
     kind: 'processed',
@@ -91,7 +97,7 @@ export const milkAndEgg: VocabularyGroup[] = [
     ...egg,
     kind: 'processed',
     phrases: `albúmina/albumin/albumen/ovoalbúmina/ovalbumin, ovoproducto, ovomucoide, merengue/meringue,
-      rompope/sabajón/eggnog, clara en polvo, clara deshidratada, clara pasteurizada`,
+      rompope/sabajón/eggnog, clara`,
   },
   {
     ...egg,

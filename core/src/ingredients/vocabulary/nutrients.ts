@@ -8,7 +8,7 @@ export const fortificantCodes = new Set(
 );
 
 /** Those that fortify wherever they stand in a list with nutrients, unless a class is stated. */
-export const usualFortificantCodes = new Set(['E170', 'E345', 'E375', 'E381', 'E530']);
+export const usualFortificantCodes = new Set(['E170', 'E343', 'E345', 'E375', 'E381', 'E530']);
 
 export const nutrients: VocabularyGroup[] = [
   { kind: 'nutrient', additiveCode: 'E300', requiredClass: 'any', phrases: 'vitamina c/vitamin c/vit c' },
@@ -16,7 +16,7 @@ export const nutrients: VocabularyGroup[] = [
     kind: 'nutrient',
     phrases: `vitamina/vitamin/vit, ${combinePhrases('vitamina/vitamin/vit', 'a, b, d, e, k')}, vitamínico/vitamínica,
       minerales/minerals, micronutrientes, nutrientes, fortificado/fortificada/fortified, enriquecido/enriquecida/enriched,
-      niacina/niacin/niacinamida/niacinamide/nicotinamida/ácido nicotínico, tiamina/thiamin/thiamine,
+      niacina/niasina/niacin/niacinamida/niacinamide/nicotinamida/ácido nicotínico, tiamina/thiamin/thiamine,
       ácido fólico/folic acid/folato/folate/folacina, piridoxina/pyridoxine, biotina/biotin,
       cianocobalamina/cobalamina/cyanocobalamin, colecalciferol/cholecalciferol/ergocalciferol, retinol/retinilo/retinyl,
       pantotenato/pantothenate/ácido pantoténico/pantotenato de calcio, fitomenadiona/filoquinona/fitonadiona,
@@ -26,6 +26,6 @@ export const nutrients: VocabularyGroup[] = [
       cobre/copper/cúprico, manganeso/manganese, cromo/chromium, molibdeno/molibdato, colina/choline, inositol,
       ${combinePhrases('sulfato, fumarato, pirofosfato, ortofosfato, fosfato, citrato, bisglicinato', 'ferroso, férrico, de hierro')},
       ${combinePhrases('sulfato de, óxido de, gluconato de, citrato de, lactato de, acetato de', 'zinc, cobre, manganeso')},
-      ferric pyrophosphate, ferric orthophosphate, ferric phosphate, ferrous sulfate, ferrous fumarate, zinc oxide`,
+      hierro pirofosfato, ferric pyrophosphate, ferric orthophosphate, ferric phosphate, ferrous sulfate, ferrous fumarate, zinc oxide`,
   },
 ];

@@ -7,7 +7,7 @@ export const plantFoods: VocabularyGroup[] = [
     kind: 'food',
     phrases: `fruta/fruto/fruit, fresa/frutilla/strawberry, mora/zarzamora/blackberry, frambuesa/raspberry,
       arándano/blueberry/cranberry/agraz, cereza/cherry, uva/grape, pasa/uva pasa/raisin, manzana/apple, pera/pear,
-      durazno/melocotón/peach, albaricoque/chabacano/apricot, ciruela/plum/prune/ciruela pasa, naranja/orange,
+      durazno/melocotón/peach, albaricoque/chabacano/damasco/apricot, ciruela/plum/prune/ciruela pasa, naranja/orange,
       mandarina/tangerine, limón/lemon, lima/lime, toronja/pomelo/grapefruit, piña/pineapple, mango, papaya, papayuela,
       banano/banana, plátano/plantain, guineo, guayaba/guava, guanábana, maracuyá/passion fruit, gulupa, granadilla, curuba,
       lulo, feijoa, uchuva/gooseberry/goldenberry, pitaya/pitahaya, tamarindo/tamarind, borojó, chontaduro, corozo, copoazú, arazá, camu camu,
@@ -57,13 +57,13 @@ export const plantFoods: VocabularyGroup[] = [
     kind: 'processed',
     phrases: `especia/spice, hierba/herb, condimento/sazonador/seasoning/adobo/aliño, curry, vinagre/vinegar,
       levadura/yeast, polvo de hornear/polvo para hornear/baking powder, enzima/enzyme, amilasa/alfa amilasa/amylase/alpha amylase, glucuronolactona/glucoronolactona/glucorolactona, glucosa oxidasa, invertasa, proteasa, lactasa/
-      lactase, lipasa, xilanasa, hemicelulasa, fosfolipasa, oxidasa, papaína, quimosina, transglutaminasa, cultivo/culture, fermento, probiótico/probiotic, prebiótico,
+      lactase, lipasa, xilanasa, hemicelulasa, fosfolipasa, oxidasa, papaína, quimosina, transglutaminasa, cultivo/culture, cultivo ácido láctico, fermento, probiótico/probiotic, prebiótico,
       bacteria/bifidobacteria, saccharomyces, lactobacillus, streptococcus, lactococcus, bifidobacterium, bacillus, extracto/extract, oleorresina/
       oleoresin, infusión, proteína/protein, fibra/fiber/fibre, inulina/inulin,
       oligofructosa/fructooligosacáridos/fos, alulosa/allulose, cafeína/caffeine, taurina/taurine, carnitina, creatina,
-      aminoácido, vainillina/vanillin/vanilina/etilvainillina/etilvanillina, mentol, capsaicina, quinina, humo/smoke, alcohol/etanol,
+      aminoácido, leucina/leucine, isoleucina, valina, arginina, ácido aspártico, inosina, vainillina/vanillin/vanilina/etilvainillina/etilvanillina, mentol, capsaicina, quinina, humo/smoke, alcohol/etanol,
       vino/wine, licor/liquor, ron/rum, brandy, whisky, aguardiente, vodka, tequila, mosto, sidra, paste, goma base/gum base/base de goma, hielo, cal, omega, dha,
-       agua carbonatada/agua gasificada/carbonated water`,
+      en agua/in water, agua carbonatada/agua gasificada/carbonated water`,
   },
   {
     kind: 'processed',

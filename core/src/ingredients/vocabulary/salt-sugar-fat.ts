@@ -20,7 +20,8 @@ export const saltSugarFat: VocabularyGroup[] = [
     phrases: `jarabe/sirope/syrup, almíbar, glucosa/glucose, dextrosa/dextrose, fructosa/fructose/fructuosa/levulosa,
       maltosa/maltose, galactosa, trehalosa, isomaltulosa/palatinose, cocada, jmaf, agave, maple/arce, ${combinePhrases('miel de', 'agave, maple, arce, maíz, yacón')},
       azucarado/azucarada/endulzado/endulzada/sweetened, caramelizado/caramelizada/garapiñado, confitado/confitada/candied,
-      cristalizado/cristalizada, glaseado/glaseada, mermelada/jam/confitura, jalea/jelly, bocadillo, con dulce,
+      cristalizado/cristalizada, glaseado/glaseada, mermelada/jam/confitura, jalea/jelly, bocadillo, con dulce, dulce de,
+      acaramelado/acaramelada, tagatosa, ${combinePhrases('preparado de, salsa de', 'fruta, fresa, mora, melocotón, durazno')},
       néctar, masmelo/malvavisco/marshmallow, fondant, grajea/gragea, candy, confite, jugo de caña/cane juice/guarapo,
       ${combinePhrases('jugo, zumo', 'concentrado')}, concentrado de jugo, concentrado de fruta, juice concentrate`,
   },
@@ -33,8 +34,9 @@ export const saltSugarFat: VocabularyGroup[] = [
   {
     kind: 'processed',
     adds: ['sweetener'],
-    phrases:
-      'poliol/polialcohol/sugar alcohol, fruto del monje/fruta del monje/monk fruit/luo han guo, fenilcetonúricos',
+    phrases: `poliol/polialcohol/alcohol polihídrico/alcohol de azúcar/sugar alcohol,
+      fruto del monje/fruta del monje/monk fruit/luo han guo/siraitia/mogrósido, fenilcetonúricos/phenylketonurics,
+      ${combinePhrases('endulzante', 'artificial/no calórico/sin calorías')}`,
   },
   { kind: 'additiveClass', adds: ['sweetener'], phrases: 'edulcorante/sweetener' },
   { kind: 'form', adds: ['fat'], phrases: 'aceite/oil, grasa/fat, oleína/olein, estearina/stearin' },
@@ -43,7 +45,7 @@ export const saltSugarFat: VocabularyGroup[] = [
     adds: ['fat'],
     phrases: `margarina/margarine, shortening, manteca vegetal, manteca de cacao/mantequilla de cacao/cocoa butter/
       cacao butter, manteca de karité/shea butter, frito/frita/fried/prefrito/prefrita, triglicéridos/mct,
-      hidrogenado/hidrogenada/hydrogenated, interesterificado/interesterificada`,
+      en aceite/in oil, hidrogenado/hidrogenada/hydrogenated, interesterificado/interesterificada`,
   },
   {
     kind: 'descriptor',

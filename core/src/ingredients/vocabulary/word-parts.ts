@@ -5,3 +5,11 @@ export const chemicalPrefixes = new Set(
 
 /** The only short words that are split off a word that lost a space: "harinadetrigo". */
 export const shortSplitParts = new Set(['de', 'en', 'y', 'sal', 'con']);
+
+/** What OCR reads, and the printed letters: "came" for "carne", "doruro" for "cloruro". */
+export const ocrMisreadings = [
+  ['m', 'rn'],
+  ['rn', 'm'],
+  ['d', 'cl'],
+  ['n', 'ri'],
+] as const;
