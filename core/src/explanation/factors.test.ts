@@ -45,6 +45,11 @@ describe('findMainReasons', () => {
     expect(findMainReasons(result)).toEqual({ kind: 'penalties', keys: ['sodium', 'seals'] });
   });
 
+  it('names a large penalty of an excellent product', () => {
+    const result = scoreNutrients({ sugarsG: 12, fiberG: 6 });
+    expect(findMainReasons(result)).toEqual({ kind: 'penalties', keys: ['sugars'] });
+  });
+
   it('names nothing when every factor is small', () => {
     expect(findMainReasons(scoreNutrients({ sugarsG: 1, proteinG: 1 }))).toBeNull();
   });

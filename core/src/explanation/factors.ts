@@ -6,8 +6,8 @@ export const levelBands = ['low', 'moderate', 'high', 'veryHigh'] as const;
 export type LevelBand = (typeof levelBands)[number];
 
 const maxReasonCount = 2;
-const minPenaltyReasonPoints = 5;
-const minBonusReasonPoints = 3;
+const minReasonPoints = { penalties: 5, bonuses: 3 };
+const minLargePenaltyPoints = 10;
 
 export interface FactorGroups {
   /** Largest first. */
@@ -48,19 +48,18 @@ export function groupFactors({ factors }: ScoredResult): FactorGroups {
 }
 
 /**
- * Returns up to two factors that explain a score: the bonuses of an excellent product without seals,
- * otherwise the largest penalties. Returns null when no factor is large enough to name.
+ * Returns up to two factors that explain a score: the largest penalties or, for an excellent product
+ * with no seal and no large penalty, the bonuses. Returns null when no factor is large enough to name.
  */
 export function findMainReasons(
   result: ScoredResult,
 ): { kind: 'penalties' | 'bonuses'; keys: FactorKey[] } | null {
-  const { penalties, bonuses } = groupFactors(result);
-  const mainBonusKeys = selectMainKeys(bonuses, minBonusReasonPoints);
-  if (result.rating === 'excellent' && result.seals.length === 0 && mainBonusKeys.length > 0) {
-    return { kind: 'bonuses', keys: mainBonusKeys };
-  }
-  const mainPenaltyKeys = selectMainKeys(penalties, minPenaltyReasonPoints);
-  return mainPenaltyKeys.length > 0 ? { kind: 'penalties', keys: mainPenaltyKeys } : null;
+  const groups = groupFactors(result);
+  const hasLargePenalty = selectMainKeys(groups.penalties, minLargePenaltyPoints).length > 0;
+  const hasNoDrawback = result.rating === 'excellent' && result.seals.length === 0 && !hasLargePenalty;
+  const kind = hasNoDrawback ? 'bonuses' : 'penalties';
+  const keys = selectMainKeys(groups[kind], minReasonPoints[kind]);
+  return keys.length > 0 ? { kind, keys } : null;
 }
 
 function selectMainKeys(sortedFactors: Factor[], minPoints: number): FactorKey[] {

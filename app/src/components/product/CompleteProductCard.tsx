@@ -10,12 +10,13 @@ export function CompleteProductCard({ product: { barcode, scoreResult } }: { pro
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { isCompact, hasLargeText } = useProductLayout();
+  const showsGraphics = !isCompact && !hasLargeText;
   const reason = scoreResult.status === 'scored' ? 'provisional' : scoreResult.status;
 
   return (
     <Card>
       <View style={styles.row}>
-        {!isCompact && !hasLargeText && <SceneArt name="labelPhotos" size={76} />}
+        {showsGraphics && <SceneArt name="labelPhotos" size={76} />}
         <View style={styles.text}>
           <AppText variant="label">{t(`product.complete.${reason}Title`)}</AppText>
           <AppText variant="secondary">{t(`product.complete.${reason}Message`)}</AppText>
@@ -23,7 +24,7 @@ export function CompleteProductCard({ product: { barcode, scoreResult } }: { pro
       </View>
       <Button
         variant="highlight"
-        icon="camera-outline"
+        icon={showsGraphics ? 'camera-outline' : undefined}
         label={t('product.complete.action')}
         onPress={() => navigation.navigate('Contribute', { barcode, mode: 'complete' })}
       />

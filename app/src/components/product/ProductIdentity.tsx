@@ -21,7 +21,7 @@ export function ProductIdentity({ product }: { product: Product }) {
           <AppText
             role="heading"
             variant={isCompact ? 'heading' : 'title'}
-            numberOfLines={hasLargeText ? 6 : 3}
+            numberOfLines={hasLargeText ? 8 : 4}
           >
             {name}
           </AppText>

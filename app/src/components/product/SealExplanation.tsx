@@ -25,16 +25,20 @@ export function SealExplanation({ product, seal }: { product: Product; seal: Sea
         </AppText>
         <Badge label={t(`product.seals.statuses.${status}`)} color={statusColors[status]} />
       </View>
-      {comparisons.map((comparison) => (
-        <View key={comparison.unit} style={styles.comparison}>
-          <AppText variant="chip">{describeSealArithmetic(t, formatters, product, comparison)}</AppText>
-          <AppText variant="secondary">
-            {t(`product.seals.thresholds.${comparison.unit}`, {
-              threshold: formatters.formatNumber(comparison.threshold, 2),
-            })}
-          </AppText>
-        </View>
-      ))}
+      {comparisons.map((comparison) => {
+        const isReached = comparison.value >= comparison.threshold;
+        const limit = t(`product.seals.limits.${comparison.unit}`, {
+          threshold: formatters.formatNumber(comparison.threshold, 2),
+        });
+        return (
+          <View key={comparison.unit} style={styles.comparison}>
+            <AppText variant="chip">{describeSealArithmetic(t, formatters, product, comparison)}</AppText>
+            <AppText variant="secondary" color={isReached ? 'danger' : 'textSecondary'}>
+              {t(isReached ? 'product.seals.limitReached' : 'product.seals.belowLimit', { limit })}
+            </AppText>
+          </View>
+        );
+      })}
       {note && <AppText variant="secondary">{note}</AppText>}
     </Card>
   );

@@ -14,6 +14,13 @@ const sealGap = 6;
 const minSealSize = 64;
 const maxSealSize = 92;
 
+/** Fits the seals in one row, or in two when their wording would be too small to read. */
+function computeSealSize(rowWidth: number, sealCount: number): number {
+  const fitColumns = (columnCount: number) => Math.floor((rowWidth + sealGap) / columnCount - sealGap);
+  const fitsOneRow = fitColumns(sealCount) >= minSealSize;
+  return Math.min(maxSealSize, fitColumns(fitsOneRow ? sealCount : Math.ceil(sealCount / 2)));
+}
+
 function describeMissingSeals(t: TFunction, { scoreResult, scoreDetails }: Product): string | null {
   if (scoreDetails.sealExemption) return t(`product.seals.exemptions.${scoreDetails.sealExemption}`);
   if (scoreResult.unknownSeals.length > 0) {
@@ -31,8 +38,7 @@ export function SealsSection({ product }: { product: Product }) {
   const note = describeMissingSeals(t, product);
 
   const rowWidth = useWindowDimensions().width - 2 * spacing.screen;
-  const fittingSize = Math.floor((rowWidth + sealGap) / seals.length - sealGap);
-  const sealSize = Math.max(minSealSize, Math.min(maxSealSize, fittingSize));
+  const sealSize = computeSealSize(rowWidth, seals.length);
 
   return (
     <View style={styles.section}>

@@ -4,10 +4,10 @@ export const methodology: typeof spanish = {
   score: {
     title: 'The score',
     introduction:
-      'Every product starts with 100 points. We subtract and add for what 100 g or 100 ml contain, and the result stays between 0 and 100.',
+      'Every product starts with 100 points. We subtract and add in proportion to what 100 g or 100 ml contain, and the result stays between 0 and 100.',
     upTo: 'up to {{points}}',
-    linear: 'Points grow evenly from 0 to {{amount}}.',
-    sugars: 'Points grow evenly from 0 to {{amount}}, or to {{liquidAmount}} in drinks.',
+    linear: 'Reaches the maximum at {{amount}}.',
+    sugars: 'Reaches the maximum at {{amount}}, or at {{liquidAmount}} in drinks.',
     additives: '{{high}} points for each of high risk and {{moderate}} for each of moderate risk.',
     seals: '{{points}} points for each seal.',
     rounding:
@@ -16,7 +16,7 @@ export const methodology: typeof spanish = {
   ratings: {
     title: 'The four ratings',
     range: '{{min}} to {{max}}',
-    note: 'The formula is Pilas’s own and is not an official rating. A product with seals can still be “Good”, which is why you always see the two together.',
+    note: 'The formula is Pilas’s own and is not an official rating. A product with seals can still be “Good” or “Excellent”, which is why you always see the two together.',
   },
   withheld: {
     title: 'When we give no firm score',

@@ -90,10 +90,12 @@ export const product: typeof spanish = {
       mgPerKcal: '{{amount}} ÷ {{energy}} = {{value}} mg/kcal',
       mgPer100: '{{amount}} {{basis}}',
     },
-    thresholds: {
-      percentOfEnergy: 'The seal applies from {{threshold}}% of calories.',
-      mgPerKcal: 'The seal applies from {{threshold}} mg per kcal.',
-      mgPer100: 'The seal applies from {{threshold}} mg.',
+    limitReached: 'Reaches the limit: {{limit}}.',
+    belowLimit: 'Below the limit: {{limit}}.',
+    limits: {
+      percentOfEnergy: '{{threshold}}% of calories',
+      mgPerKcal: '{{threshold}} mg per kcal',
+      mgPer100: '{{threshold}} mg',
     },
     addedSugarsUsed: 'We use added sugars.',
     totalSugarsUsed: 'We use total sugars because we do not have added sugars.',

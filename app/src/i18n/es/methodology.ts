@@ -2,10 +2,10 @@ export const methodology = {
   score: {
     title: 'El puntaje',
     introduction:
-      'Todo producto empieza con 100 puntos. Le restamos y le sumamos según lo que trae en 100 g o 100 ml, y el resultado queda entre 0 y 100.',
+      'Todo producto empieza con 100 puntos. Le restamos y le sumamos en proporción a lo que trae en 100 g o 100 ml, y el resultado queda entre 0 y 100.',
     upTo: 'hasta {{points}}',
-    linear: 'Los puntos crecen parejo de 0 a {{amount}}.',
-    sugars: 'Los puntos crecen parejo de 0 a {{amount}}, o a {{liquidAmount}} en bebidas.',
+    linear: 'Llega al máximo con {{amount}}.',
+    sugars: 'Llega al máximo con {{amount}}, o con {{liquidAmount}} en bebidas.',
     additives: '{{high}} puntos por cada uno de riesgo alto y {{moderate}} por cada uno de riesgo moderado.',
     seals: '{{points}} puntos por cada sello.',
     rounding:
@@ -14,7 +14,7 @@ export const methodology = {
   ratings: {
     title: 'Las cuatro calificaciones',
     range: '{{min}} a {{max}}',
-    note: 'La fórmula es de Pilas y no es una calificación oficial. Un producto con sellos puede quedar como «Bueno»: por eso siempre ves los dos juntos.',
+    note: 'La fórmula es de Pilas y no es una calificación oficial. Un producto con sellos puede quedar como «Bueno» o «Excelente»: por eso siempre ves los dos juntos.',
   },
   withheld: {
     title: 'Cuándo no damos un puntaje firme',

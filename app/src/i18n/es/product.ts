@@ -1,7 +1,7 @@
 export const product = {
   listPair: '{{first}} y {{last}}',
   quotedPhrase: '«{{phrase}}»',
-  communityBadge: 'Aporte de la comunidad, en revisión',
+  communityBadge: 'De la comunidad, en revisión',
   header: {
     copyBarcode: 'Copiar el código {{barcode}}',
     barcodeCopied: 'Código copiado',
@@ -84,14 +84,16 @@ export const product = {
       'Los calculamos con los datos de la etiqueta ({{basis}}) y los límites de la Resolución 810 de 2021. Pueden ser distintos de los del empaque.',
     statuses: { applies: 'Aplica', absent: 'No aplica', unknown: 'Sin dato' },
     arithmetic: {
-      percentOfEnergy: '{{amount}} × {{density}} kcal/g ÷ {{energy}} = {{value}} %',
+      percentOfEnergy: '{{amount}} × {{density}} kcal/g ÷ {{energy}} = {{value}}\u00a0%',
       mgPerKcal: '{{amount}} ÷ {{energy}} = {{value}} mg/kcal',
       mgPer100: '{{amount}} {{basis}}',
     },
-    thresholds: {
-      percentOfEnergy: 'Lleva sello desde el {{threshold}} % de las calorías.',
-      mgPerKcal: 'Lleva sello desde {{threshold}} mg por kcal.',
-      mgPer100: 'Lleva sello desde {{threshold}} mg.',
+    limitReached: 'Alcanza el límite: {{limit}}.',
+    belowLimit: 'No llega al límite: {{limit}}.',
+    limits: {
+      percentOfEnergy: '{{threshold}}\u00a0% de las calorías',
+      mgPerKcal: '{{threshold}} mg por kcal',
+      mgPer100: '{{threshold}} mg',
     },
     addedSugarsUsed: 'Usamos los azúcares añadidos.',
     totalSugarsUsed: 'Usamos los azúcares totales porque no tenemos los añadidos.',
@@ -110,7 +112,7 @@ export const product = {
     prepared: 'Los valores son del producto ya preparado, como indica el empaque.',
     teaspoons_one: '{{amount}} cucharadita',
     teaspoons_other: '{{amount}} cucharaditas',
-    dailySodium: '{{percent}} % del máximo diario',
+    dailySodium: '{{percent}}\u00a0% del máximo diario',
   },
   breakdown: {
     penalties: 'Le resta',
@@ -179,9 +181,9 @@ export const product = {
     uncategorized: 'Aún no sabemos su categoría, así que no podemos sugerirte un reemplazo.',
     filtered: 'Dejamos por fuera las que activan tus alertas.',
     lessNutrient: {
-      sugars: '{{percent}} % menos azúcar',
-      saturatedFat: '{{percent}} % menos grasa saturada',
-      sodium: '{{percent}} % menos sodio',
+      sugars: '{{percent}}\u00a0% menos azúcar',
+      saturatedFat: '{{percent}}\u00a0% menos grasa saturada',
+      sodium: '{{percent}}\u00a0% menos sodio',
     },
     moreNutrient: { fiber: 'Más fibra', protein: 'Más proteína' },
     fewerSeals_one: '{{count}} sello menos',
