@@ -31,12 +31,16 @@ export async function buildUploadForm(barcode: string, overrides: Record<string,
 }
 
 /** Creates an install that calls the API at `baseUrl` over HTTP. */
-export function createContributor(baseUrl: string, installId = randomUUID()) {
+export function createContributor(baseUrl: string, installId: string = randomUUID(), headers = {}) {
   async function send(path: string, body?: FormData | object) {
     const isJson = body !== undefined && !(body instanceof FormData);
     const response = await fetch(new URL(path, baseUrl), {
       method: body ? 'POST' : 'GET',
-      headers: { [installIdHeader]: installId, ...(isJson && { 'content-type': 'application/json' }) },
+      headers: {
+        ...headers,
+        [installIdHeader]: installId,
+        ...(isJson && { 'content-type': 'application/json' }),
+      },
       body: isJson ? JSON.stringify(body) : body,
     });
     return { status: response.status, body: await response.json() };
