@@ -1,4 +1,4 @@
-import { analyzeIngredients } from '@pilas/core/ingredients';
+import { prepareAnalyzer } from '@pilas/core/ingredients';
 import { useLocales } from 'expo-localization';
 import { useEffect, useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,9 +22,9 @@ export function AppShell({ onReady }: { onReady: () => void }) {
   const language = settings.language === 'system' ? systemLanguage : settings.language;
   useEntitlementRefresh();
 
-  // The first analysis builds the analyzer's lexicon. Running one now keeps that cost out of the first scan.
+  // Building the analyzer's lexicon after the first frame keeps that cost out of the first scan.
   useEffect(() => {
-    const timeoutId = setTimeout(() => analyzeIngredients(''), analyzerWarmUpDelayMs);
+    const timeoutId = setTimeout(prepareAnalyzer, analyzerWarmUpDelayMs);
     return () => clearTimeout(timeoutId);
   }, []);
 

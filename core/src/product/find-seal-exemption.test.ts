@@ -32,6 +32,16 @@ describe('findSealExemption with an ingredient list', () => {
     expect(findExemption(null, { isSinglePlainFood: true })).toBe('singleIngredient');
   });
 
+  it('does not exempt one plain food whose table declares added sugars', () => {
+    expect(findExemption(null, { isSinglePlainFood: true }, { addedSugarsG: 20 })).toBeNull();
+  });
+
+  it('exempts pure honey although its table declares added sugars', () => {
+    expect(findExemption('honey', { isSinglePlainFood: true }, { addedSugarsG: 80 })).toBe(
+      'singleIngredient',
+    );
+  });
+
   it.each(['plainMilk', 'plainYogurt', 'eggs', 'water', 'plainNuts', 'rice', 'oils', 'freshFruit'])(
     'exempts the category %s when the list names no addition',
     (categoryId) => {

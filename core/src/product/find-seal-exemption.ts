@@ -19,11 +19,13 @@ export function findSealExemption({ category, analysis, nutrients }: ExemptionIn
   if (category?.notRatedReason === 'salt' || category?.notRatedReason === 'infantFormula') {
     return category.notRatedReason;
   }
-  if (nutrients.hasSweeteners) return null;
+  // Sugar, panela and honey are not rated, and their labels count the food itself as added sugars.
+  const declaresAddedSugars = (nutrients.addedSugarsG ?? 0) > 0 && !category?.notRatedReason;
+  if (nutrients.hasSweeteners || declaresAddedSugars) return null;
   if (analysis?.isUsable && analysis.isSinglePlainFood) return 'singleIngredient';
 
   const kind = category?.minimallyProcessedKind;
-  if (!kind || (nutrients.addedSugarsG ?? 0) > 0) return null;
+  if (!kind) return null;
   if (analysis && namesAddedNutrient(analysis, kind)) return null;
   return analysis?.isUsable || isExemptWithoutList(kind, nutrients) ? 'minimallyProcessed' : null;
 }
