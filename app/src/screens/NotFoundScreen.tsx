@@ -6,6 +6,7 @@ import { useDraft } from '../hooks/useDrafts';
 import { useOpenPublishedProduct } from '../hooks/useOpenPublishedProduct';
 import { describeDraftStatus } from '../i18n/describeDraft';
 import type { ScreenProps } from '../navigation/routes';
+import { getBlockingFailure } from '../services/draftStatus';
 
 const scenesByKind = { product: 'notFound', storeInternal: 'storeCode', publication: 'noResults' } as const;
 
@@ -39,18 +40,11 @@ export function NotFoundScreen({ navigation, route }: ScreenProps<'NotFound'>) {
       <StateView
         scene={scenesByKind[kind]}
         title={t(`contribute.notFound.${kind}.title`)}
-        message={t(`contribute.notFound.${kind}.message`)}
+        message={draft ? undefined : t(`contribute.notFound.${kind}.message`)}
       >
         <BarcodeLabel barcode={barcode} />
+{draft && <Notice icon="document-text-outline" color={getBlockingFailure(draft) ? 'warning' : 'selected'} title={describeDraftStatus(t, draft)} />}
       </StateView>
-      {draft && (
-        <Notice
-          icon="document-text-outline"
-          color={draft.failure ? 'warning' : 'selected'}
-          title={describeDraftStatus(t, draft)}
-          message={draft.failure ? t(`contribute.failures.${draft.failure}.message`) : undefined}
-        />
-      )}
     </Screen>
   );
 }

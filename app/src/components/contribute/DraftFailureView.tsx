@@ -15,7 +15,7 @@ interface Props {
 const failureScenes: Partial<Record<DraftFailure, SceneName>> = {
   noConnection: 'offline',
   extractionTimeout: 'extracting',
-  alreadySubmitted: 'submitted',
+  alreadySubmitted: 'labelPhotos',
   contributionLimitReached: 'submitted',
 };
 

@@ -8,6 +8,8 @@ import { defineStyles, radii } from '../../theme';
 interface Props {
   fileName: string;
   label: string;
+  /** `width` fills a low frame and pans vertically, so that small print is legible without zooming. */
+  fit: 'contain' | 'width';
   /** Must give the frame a height. */
   style: StyleProp<ViewStyle>;
 }
@@ -15,7 +17,7 @@ interface Props {
 const maxScale = 8;
 
 /** Zooms with a pinch or a double tap. Give it `fileName` as its `key` to reset the zoom. */
-export function ZoomablePhoto({ fileName, label, style }: Props) {
+export function ZoomablePhoto({ fileName, label, fit, style }: Props) {
   const styles = useStyles();
   const uri = usePhotoUri(fileName);
   const [frame, setFrame] = useState<LayoutRectangle | null>(null);
@@ -37,7 +39,7 @@ export function ZoomablePhoto({ fileName, label, style }: Props) {
             allowDownscaling={false}
             cachePolicy="none"
             onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-            style={fitContainer(aspectRatio, frame)}
+            style={fitContainer(aspectRatio, { width: frame.width, height: fit === 'width' ? Infinity : frame.height })}
           />
         </ResumableZoom>
       )}

@@ -14,7 +14,7 @@ async function openSheet() {
 }
 
 async function sendReport(note) {
-  await pressButton('The nutrition table', 'radio');
+  await pressButton('Nutrition table', 'radio');
   fireEvent.changeText(screen.getByLabelText('Note (optional)'), note);
   await pressButton('Send report');
 }

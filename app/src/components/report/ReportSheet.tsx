@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppContext } from '../../hooks/useAppContext';
 import { ApiError } from '../../services/apiClient';
-import { AppText, Button, Icon, ListRow, Notice, Sheet, StateView, TextField } from '../ui';
+import { AppText, Button, Chip, Notice, Sheet, StateView, TextField } from '../ui';
 
 interface Props<Reason extends string> {
   isOpen: boolean;
@@ -68,20 +68,7 @@ export function ReportSheet<Reason extends string>(props: Props<Reason>) {
       <AppText variant="secondary">{t('report.question')}</AppText>
       <View role="radiogroup" aria-label={t('report.question')} style={styles.reasons}>
         {reasons.map(({ value, label }) => (
-          <ListRow
-            key={value}
-            role="radio"
-            aria-checked={value === reason}
-            title={label}
-            onPress={() => setReason(value)}
-            accessory={
-              value === reason ? (
-                <Icon name="checkmark-circle" size={24} color="selected" />
-              ) : (
-                <Icon name="ellipse-outline" size={24} color="textSecondary" />
-              )
-            }
-          />
+          <Chip key={value} role="radio" label={label} color={value === reason ? 'selected' : 'text'} isSelected={value === reason} onPress={() => setReason(value)} />
         ))}
       </View>
       <TextField
@@ -96,4 +83,4 @@ export function ReportSheet<Reason extends string>(props: Props<Reason>) {
   );
 }
 
-const styles = StyleSheet.create({ reasons: { gap: 6 } });
+const styles = StyleSheet.create({ reasons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 } });

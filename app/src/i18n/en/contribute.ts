@@ -82,7 +82,7 @@ export const contribute: typeof spanish = {
     review: 'Review the data',
     publication: 'Publish',
     done: '{{step}}: done',
-    background: 'You can keep shopping: your draft stays in History.',
+    background: 'Your draft stays in History.',
   },
   statuses: {
     photos_one: '{{count}} photo to go',
@@ -126,7 +126,7 @@ export const contribute: typeof spanish = {
     invalidPhoto: { title: 'A photo is damaged', message: 'Retake the photos to send them.' },
     alreadySubmitted: {
       title: 'Already submitted',
-      message: 'This product already has a contribution in progress or under review.',
+      message: 'This product already has another contribution in progress or under review. Your draft is still saved.',
     },
     contributionLimitReached: {
       title: "You have reached today's limit",

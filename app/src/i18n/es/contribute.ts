@@ -80,7 +80,7 @@ export const contribute = {
     review: 'Revisar los datos',
     publication: 'Publicar',
     done: '{{step}}: listo',
-    background: 'Puedes seguir comprando: tu borrador queda en el Historial.',
+    background: 'Tu borrador queda en el Historial.',
   },
   statuses: {
     photos_one: 'Falta {{count}} foto',
@@ -124,7 +124,7 @@ export const contribute = {
     invalidPhoto: { title: 'Una foto está dañada', message: 'Repite las fotos para poder enviarlas.' },
     alreadySubmitted: {
       title: 'Ya fue enviado',
-      message: 'Este producto ya tiene un aporte en curso o en revisión.',
+      message: 'Este producto ya tiene otro aporte en curso o en revisión. Tu borrador sigue guardado.',
     },
     contributionLimitReached: {
       title: 'Llegaste al límite de hoy',

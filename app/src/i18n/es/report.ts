@@ -1,12 +1,12 @@
 export const report = {
-  productTitle: 'Reportar datos errados',
+  productTitle: 'Reportar un error',
   question: '¿Qué está mal?',
   productReasons: {
-    nutrients: 'La tabla nutricional',
-    ingredients: 'Los ingredientes o alérgenos',
-    identity: 'El nombre o la marca',
-    category: 'La categoría',
-    photo: 'La foto',
+    nutrients: 'Tabla nutricional',
+    ingredients: 'Ingredientes o alérgenos',
+    identity: 'Nombre o marca',
+    category: 'Categoría',
+    photo: 'Foto',
     other: 'Otra cosa',
   },
   note: 'Nota (opcional)',

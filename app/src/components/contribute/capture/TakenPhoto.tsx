@@ -26,7 +26,7 @@ export function TakenPhoto({ step, fileName, onRetake, ...chrome }: Props) {
   return (
     <CaptureLayout {...chrome} controls={retakeButton}>
       <ZoomablePhoto
-        key={fileName}
+        key={fileName} fit="contain"
         fileName={fileName}
         label={t(`contribute.steps.${step}.title`)}
         style={styles.fill}
