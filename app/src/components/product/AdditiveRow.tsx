@@ -9,7 +9,7 @@ import { useProductLayout } from './useProductLayout';
 
 export function AdditiveRow({ additive, onPress }: { additive: ListedAdditive; onPress: () => void }) {
   const { t } = useTranslation();
-  const { isCompact, hasLargeText } = useProductLayout();
+  const { hasLargeText } = useProductLayout();
   const { name, subtitle } = describeAdditive(t, useLanguage(), additive);
 
   return (
@@ -18,14 +18,12 @@ export function AdditiveRow({ additive, onPress }: { additive: ListedAdditive; o
       onPress={onPress}
       style={styles.row}
     >
-      <View style={isCompact || hasLargeText ? styles.stackedContent : styles.content}>
-        <View style={styles.text}>
+      <View style={styles.content}>
+        <View style={hasLargeText ? styles.text : styles.textBesideBadge}>
           <AppText variant="label">{name}</AppText>
           <AppText variant="secondary">{subtitle}</AppText>
         </View>
-        <View style={styles.badge}>
-          <AdditiveRiskBadge risk={additive.risk} />
-        </View>
+        <AdditiveRiskBadge risk={additive.risk} />
       </View>
       <Icon name="chevron-forward" size={18} color="textSecondary" />
     </Touchable>
@@ -34,8 +32,15 @@ export function AdditiveRow({ additive, onPress }: { additive: ListedAdditive; o
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 8 },
-  stackedContent: { flex: 1, alignItems: 'flex-start', gap: 6 },
-  badge: { flexDirection: 'row', maxWidth: '100%' },
-  text: { flexGrow: 1, flexShrink: 1 },
+  // The badge moves below a name that leaves no room for it.
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: 6,
+  },
+  text: { flexShrink: 1 },
+  textBesideBadge: { maxWidth: '60%' },
 });

@@ -6,7 +6,7 @@ import { useFormatters } from '../../hooks/useLocale';
 import { defineStyles } from '../../theme';
 import { AppText, Card } from '../ui';
 import { describeEquivalent, describePortion } from './describeNutrient';
-import { formatNutrientAmount } from './formatAmounts';
+import { formatPortionAmount } from './formatAmounts';
 import { SectionHeading } from './SectionHeading';
 
 interface Props {
@@ -46,7 +46,7 @@ export function NutritionTable({ title, nutrients, portion }: Props) {
             {amount === null ? (
               <AppText variant="secondary">{t('common.unknown')}</AppText>
             ) : (
-              <AppText variant="number">{formatNutrientAmount(formatters, key, amount)}</AppText>
+              <AppText variant="number">{formatPortionAmount(formatters, key, amount)}</AppText>
             )}
           </View>
         );

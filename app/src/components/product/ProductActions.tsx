@@ -2,7 +2,7 @@ import type { Product } from '@pilas/core/api';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useIsSubscriber } from '../../hooks/useSubscription';
+import { useOpenAssistant } from '../../hooks/useOpenAssistant';
 import { useRootNavigation } from '../../navigation/routes';
 import { ReportProductSheet } from '../report/ReportProductSheet';
 import { Button, TextButton } from '../ui';
@@ -11,14 +11,9 @@ import { CompareSheet } from './CompareSheet';
 export function ProductActions({ barcode, alternatives }: { barcode: string; alternatives: Product[] }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const isSubscriber = useIsSubscriber();
+  const openAssistant = useOpenAssistant(barcode);
   const [openSheet, setOpenSheet] = useState<'compare' | 'report' | null>(null);
   const closeSheet = () => setOpenSheet(null);
-
-  function openAssistant() {
-    if (isSubscriber) navigation.navigate('Assistant', { barcode });
-    else navigation.navigate('Paywall', { reason: 'assistant', barcode });
-  }
 
   return (
     <View style={styles.actions}>

@@ -22,7 +22,7 @@ export function ScoreCard({ product, hasTriggeredAlert }: Props) {
   const { isCompact, hasLargeText } = useProductLayout();
   const { scoreResult, scoreDetails } = product;
   const scored = scoreResult.status === 'scored' ? scoreResult : null;
-  const dialSize = isCompact ? 80 : 104;
+  const dialSize = isCompact && !hasLargeText ? 80 : 104;
   const reasons = describeMainReasons(t, product);
   const sealNames = scoreResult.seals.map((seal) => t(`common.seals.${seal}`));
   const isCelebrated = scored?.rating === 'excellent' && !scoreDetails.isProvisional && !hasTriggeredAlert;

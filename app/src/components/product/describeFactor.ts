@@ -6,7 +6,7 @@ import type { Factor } from '@pilas/core/scoring';
 import type { TFunction } from 'i18next';
 import type { Formatters } from '../../i18n/formatters';
 import { describeEquivalent } from './describeNutrient';
-import { formatNutrientAmount } from './formatAmounts';
+import { formatPortionAmount } from './formatAmounts';
 import { joinList } from './joinList';
 
 const factorNutrients = {
@@ -35,7 +35,7 @@ export function describeFactor(
   const amount = scaleToPortion(value, portion);
   const equivalent = describeEquivalent(t, formatters, nutrient, amount);
   return {
-    amount: formatNutrientAmount(formatters, nutrient, amount),
+    amount: formatPortionAmount(formatters, nutrient, amount),
     description: [describeLevel(t, product, factor), equivalent].filter(Boolean).join(' · '),
   };
 }

@@ -6,13 +6,18 @@ import type { Formatters } from '../../i18n/formatters';
 const nonGramUnits: Partial<Record<NutrientKey, string>> = { energyKcal: 'kcal', sodiumMg: 'mg' };
 
 /** Keeps more decimals for a small `value`, so that a trace amount does not display as 0. */
-export function formatAmount({ formatNumber }: Formatters, value: number): string {
+function formatAmount({ formatNumber }: Formatters, value: number): string {
   if (value < 0.1) return formatNumber(value, 3);
   return formatNumber(value, value < 1 ? 2 : 1);
 }
 
 export function formatNutrientAmount(formatters: Formatters, nutrient: NutrientKey, value: number): string {
   return `${formatAmount(formatters, value)}\u00a0${nonGramUnits[nutrient] ?? 'g'}`;
+}
+
+/** Drops the decimals of a large `value`, since scaling to a portion adds false precision. */
+export function formatPortionAmount(formatters: Formatters, nutrient: NutrientKey, value: number): string {
+  return formatNutrientAmount(formatters, nutrient, value < 100 ? value : Math.round(value));
 }
 
 export function formatQuantity(formatters: Formatters, { amount, unit }: Quantity): string {

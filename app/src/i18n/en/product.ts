@@ -88,7 +88,7 @@ export const product: typeof spanish = {
     arithmetic: {
       percentOfEnergy: '{{amount}} × {{density}} kcal/g ÷ {{energy}} = {{value}}%',
       mgPerKcal: '{{amount}} ÷ {{energy}} = {{value}} mg/kcal',
-      mgPer100: '{{amount}} {{basis}}',
+      mgPer100: '{{value}} mg {{basis}}',
     },
     limitReached: 'Reaches the limit: {{limit}}.',
     belowLimit: 'Below the limit: {{limit}}.',
@@ -119,7 +119,7 @@ export const product: typeof spanish = {
   breakdown: {
     penalties: 'Penalties',
     bonuses: 'Bonuses',
-    neutral: 'No effect on the score',
+    neutral: 'No points',
     nutritionTable: 'Nutrition table',
     factors: {
       sugars: 'Sugars',

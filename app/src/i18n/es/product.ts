@@ -86,7 +86,7 @@ export const product = {
     arithmetic: {
       percentOfEnergy: '{{amount}} × {{density}} kcal/g ÷ {{energy}} = {{value}}\u00a0%',
       mgPerKcal: '{{amount}} ÷ {{energy}} = {{value}} mg/kcal',
-      mgPer100: '{{amount}} {{basis}}',
+      mgPer100: '{{value}} mg {{basis}}',
     },
     limitReached: 'Alcanza el límite: {{limit}}.',
     belowLimit: 'No llega al límite: {{limit}}.',
