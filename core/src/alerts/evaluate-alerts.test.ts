@@ -41,6 +41,7 @@ describe('an allergen rule', () => {
   it.each([
     ['noIngredientList', { ingredientsText: null }],
     ['unrecognizedList', { ingredientsText: 'qwrt, zxcv, sal' }],
+    ['allergenFlavor', { ingredientsText: 'Maíz, aceite vegetal, sal, sabor a queso.' }],
     ['unmoderatedList', { hasUnmoderatedIngredients: true }],
   ])('cannot verify with the reason %s', (reason, overrides) => {
     expect(evaluateRule(profile, overrides)).toMatchObject({ status: 'cannotVerify', reason });

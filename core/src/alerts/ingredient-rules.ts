@@ -32,6 +32,7 @@ export function checkAllergen(subject: AnalyzedProduct, allergen: Allergen): Ale
     reportTag('contains', product.allergenTags.includes(allergen)) ??
     reportSpans('traces', subject, analysis.traces.filter(isAllergen)) ??
     reportTag('traces', product.traceTags.includes(allergen)) ??
+    reportFlavor(analysis.flavorAllergens.some(isAllergen)) ??
     reportAbsence(subject)
   );
 }
@@ -85,6 +86,10 @@ function reportSpans(
       .toLowerCase(),
   );
   return { status, evidence: { kind: 'text', phrases: [...new Set(phrases)] } };
+}
+
+function reportFlavor(hasFlavor: boolean): AlertOutcome | undefined {
+  return hasFlavor ? { status: 'cannotVerify', reason: 'allergenFlavor' } : undefined;
 }
 
 function reportTag(status: 'contains' | 'traces', hasTag: boolean): AlertOutcome | undefined {

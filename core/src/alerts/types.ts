@@ -30,7 +30,7 @@ export type AlertEvidence =
   | { kind: 'nutrient'; nutrient: NutrientKey; value: number; limit: number };
 
 export type CannotVerifyReason =
-  'noIngredientList' | 'unrecognizedList' | 'unmoderatedList' | 'unknownNutrient';
+  'noIngredientList' | 'unrecognizedList' | 'unmoderatedList' | 'allergenFlavor' | 'unknownNutrient';
 
 export type AlertOutcome =
   | { status: 'contains' | 'traces'; evidence: AlertEvidence }

@@ -20,6 +20,7 @@ export function analyzeIngredients(text: string): IngredientAnalysis {
   const findings: Findings = {
     allergens: [],
     traces: [],
+    flavorAllergens: [],
     additives: [],
     sweeteners: [],
     animalIngredients: [],
@@ -44,8 +45,9 @@ export function analyzeIngredients(text: string): IngredientAnalysis {
 
 function addFindings(findings: Findings, phrase: Phrase): void {
   const { term, statement, start, end } = phrase;
-  if (statement === 'traces') {
-    for (const allergen of term.allergens ?? []) findings.traces.push({ allergen, start, end });
+  if (statement === 'traces' || statement === 'flavor') {
+    const target = statement === 'traces' ? findings.traces : findings.flavorAllergens;
+    for (const allergen of term.allergens ?? []) target.push({ allergen, start, end });
   }
   if (!isPresent(phrase)) return;
 

@@ -39,6 +39,8 @@ export interface IngredientAnalysis {
   isSinglePlainFood: boolean;
   allergens: AllergenFinding[];
   traces: AllergenFinding[];
+  /** Allergenic foods that only name a flavor ("sabor a queso"), which may or may not be made from them. */
+  flavorAllergens: AllergenFinding[];
   additives: AdditiveFinding[];
   sweeteners: TextSpan[];
   animalIngredients: AnimalIngredientFinding[];

@@ -1,7 +1,7 @@
 import type { Product } from '@pilas/core/api';
 import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useAlerts } from '../../hooks/useAlerts';
 import type { ThumbnailSource } from '../../hooks/useThumbnail';
 import { describeScore, getProductName } from '../../i18n/describeProduct';
@@ -21,6 +21,9 @@ interface Props extends Omit<ComponentProps<typeof Touchable>, 'children'> {
   thumbnailOverlay?: ReactNode;
 }
 
+/** In points at a font scale of 1. Below it, names would break inside words beside a thumbnail. */
+const minWidthForThumbnail = 250;
+
 export function ProductRow({
   product,
   detail,
@@ -31,6 +34,8 @@ export function ProductRow({
 }: Props) {
   const styles = useProductRowStyles();
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const hasThumbnail = width / fontScale >= minWidthForThumbnail;
   const alerts = useAlerts(product);
   const name = getProductName(t, product);
   const subtitle = [product.brand, detail].filter(Boolean).join(' · ');
@@ -43,11 +48,11 @@ export function ProductRow({
       style={[styles.row, style]}
     >
       <View>
-        <ProductThumbnail product={product} source={thumbnailSource} />
+        {hasThumbnail && <ProductThumbnail product={product} source={thumbnailSource} />}
         {thumbnailOverlay}
       </View>
       <View style={styles.text}>
-        <AppText variant="label" numberOfLines={2}>
+        <AppText variant="label" numberOfLines={hasThumbnail ? 2 : 3} maxFontSizeMultiplier={1.7}>
           {name}
         </AppText>
         {subtitle !== '' && (

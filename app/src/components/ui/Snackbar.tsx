@@ -64,7 +64,9 @@ const useStyles = defineStyles((colors) => ({
   snackbar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: 12,
     paddingHorizontal: 18,
     borderRadius: radii.card,
     borderWidth: 1,
@@ -72,5 +74,5 @@ const useStyles = defineStyles((colors) => ({
     backgroundColor: colors.surfaceRaised,
     boxShadow: '0 6px 20px rgba(11, 7, 22, 0.28)',
   },
-  message: { flex: 1, paddingVertical: 14 },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 140, paddingVertical: 14 },
 }));

@@ -53,6 +53,7 @@ export const product: typeof spanish = {
       noIngredientList: 'We do not have its ingredient list. Check the package.',
       unrecognizedList: 'We could not understand its ingredient list. Check the package.',
       unmoderatedList: 'Its ingredient list is still under review. Check the package.',
+      allergenFlavor: 'It has a flavor that may be made from that food. Check the package.',
       unknownNutrient: 'Its nutrition table is missing values. Check the package.',
     },
     noMatch: 'We found no match with your alerts. Recipes change, so always check the package.',

@@ -51,6 +51,7 @@ export const product = {
       noIngredientList: 'No tenemos su lista de ingredientes. Revisa el empaque.',
       unrecognizedList: 'No entendimos su lista de ingredientes. Revisa el empaque.',
       unmoderatedList: 'Su lista de ingredientes aún está en revisión. Revisa el empaque.',
+      allergenFlavor: 'Lleva un sabor que puede estar hecho de ese alimento. Revisa el empaque.',
       unknownNutrient: 'Faltan datos de su tabla nutricional. Revisa el empaque.',
     },
     noMatch: 'No encontramos coincidencias con tus alertas. Las recetas cambian: revisa siempre el empaque.',
