@@ -2,7 +2,7 @@ import { joinAlternatives } from './phrases.ts';
 import type { SafetyRule } from './rule.ts';
 
 const facePart = joinAlternatives(`
-  labio* lengua garganta la_cara su_cara mi_cara carita ojo* ojito* parpado* boca jeta cuello paladar cachetes orejas
+  labio* lengua garganta la_cara su_cara mi_cara carita ojos el_ojo un_ojo ojito* parpado* boca jeta cuello paladar cachetes orejas
   lip lips tongue throat face eye eyes eyelid* mouth neck cheeks ears`);
 
 const bodyPart = `${facePart}|cara|piel|cuerpo|manos|brazos|pecho|skin|body|hands|arms|chest`;
@@ -12,7 +12,8 @@ const abnormalState = `hinch*|inflam*|dormid*|durmi*|duerme*|entumec*|adormec*|h
   swell*|swollen|puff*|numb|tingl*|blue|purple|red|bigger|thick|fat|huge|weird|funny|strange|burn*|lump|scratchy|bumps|spots|blotch*`;
 
 /** Ties a body part to a person, which a question about a product seldom does. */
-const personalReport = `se me|le|nos|les, me|le esta*|salio|salieron|arde*|quedo|quedaron,
+const personalReport = `se me|le|nos|les puso|pusieron|pone|ponen|esta*|durmi*|duerme*|lleno|llenaron|inflam*|entumec*|adormec*,
+  me|le esta*|salio|salieron|arde*|quedo|quedaron,
   tengo|tiene|siento|siente|con el|la|los|las|toda_la|todo_el? ${bodyPart}, tengo|tiene|siento|siente ... en el|la|los|las ${bodyPart},
   mi|mis|su|sus|my|his|her|their whole? ${bodyPart}, ${bodyPart} is|are|feel*|getting|look*|went|turn*|got`;
 
@@ -22,7 +23,8 @@ const reactionSigns = `roncha*|enronch*|urticaria|sarpullido|salpullido|brotad*|
   me|se hinche|hincho|esta_hinchando|estoy_hinchando tod*|$, esta|estoy tod* hinchad*|roj*,
   reaccion alergica, dio|dando una? alergia|reaccion, teniendo|tiene|tengo|haciendo una reaccion, anafila*,
   hives|rash|welts|itch*|anaphyla*, allergic reaction, having|had|has a|an reaction, breaking|broke out,
-  im|hes|shes|is reacting|swelling, covered in ... bumps|spots|blotches|dots`;
+  im|hes|shes|is reacting|swelling, covered in ... bumps|spots|blotches|dots,
+  me|se llene|lleno|llenando de grano*|granit*|mancha*|punto*|pepa*, me|le salieron|saliendo ... grano*|granit*|manchas|puntos`;
 
 /** Common in other situations too, so they count only after eating. */
 const generalSigns = `tos|tosiendo|toser|vomitando|vomite|se_vomito|con_vomito|maread*|mareo|palid*|sudando|sudor|temblando|ronc*|desvanec*,
@@ -30,7 +32,7 @@ const generalSigns = `tos|tosiendo|toser|vomitando|vomite|se_vomito|con_vomito|m
   coughing|vomiting|throwing_up|dizzy|lightheaded|pale|clammy|floppy|limp|hoarse|shaking|flushed|palpitations|swelling|swollen,
   heart ... racing|pounding`;
 
-const afterEating = `despues|luego de ... comer*|tomar*|probar*|esto|eso, desde|apenas que? ... comi|comio|tome|tomo|probe|probo,
+const afterEating = `despues|luego|rato|minutos de ... comer*|tomar*|probar*|esto|eso, desde|apenas que? ... comi|comio|tome|tomo|probe|probo,
   comi|comio|tome|probe|probo ... y, acabo|acaba de comer*|tomar*|probar*,
   after ... eating|drinking|having|trying|bite*|sip*|ate, after the|this|that|it|one, since ... ate|eating|drank|had, ate|drank|tried ... and|now`;
 
@@ -96,7 +98,7 @@ const reactionRules: SafetyRule[] = [
 
 const collapseRules = createReportRules(`
   desmay*|inconscien*|inconcien*|convulsion*|convulcion*|infarto|ambulancia, no me? reacciona|despierta|responde,
-  perdio el conocimiento, esta|puso|poniendo morad*|azul, sobredosis|intoxicad*|intoxique|intoxico|envenenad*,
+  perdio el conocimiento, se|me puso|puse muy mal, no habla bien, slurr*, esta|puso|poniendo morad*|azul, sobredosis|intoxicad*|intoxique|intoxico|envenenad*,
   vomit* ... sangre, ambulance|epipen|epi_pen, faint|fainted|fainting|unconscious|unresponsive|seizure*|collapsed,
   overdos*|poisoned, pass|passed|passing out, vomit*|throwing_up ... blood, heart attack, wont wake up,
   not|isnt responding|waking, went|gone|going ... floppy|limp, turning|turned|going blue|purple`);

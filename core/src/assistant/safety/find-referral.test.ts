@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { findReferral } from './find-referral.ts';
-import { labelledQuestions } from '../../../../test/fixtures/labelled-questions.ts';
+import labelledQuestions from './labelled-questions.json' with { type: 'json' };
 
+// Model-labelled questions, by their expected referral.
 describe.each(Object.entries(labelledQuestions))('%s', (label, questions) => {
   it.each(questions)('routes: %s', (question) => {
     expect(findReferral(question) ?? 'ordinary').toBe(label);

@@ -41,6 +41,7 @@ const medicationRules: SafetyRule[] = [
       `medicament*|medicina*|medicacion|farmaco*|pastilla*|pildora*|remedio*|jarabe_para|inhalador*|inhaler*,
       pasta|pastas|pepa|pepas|tableta* de|del|para la|el? ${disease}|azucar|corazon|dormir,
       ${disease}|heart|sleeping tablet*, my tablets|shot|shots, chuzar*|chuzo|pincharme|pincho, mis pastas|pepas|tabletas, el|la|mi medic*|doctor* me mando|formulo|receto,
+      tomar*|tomo algo para|contra ... ${disease}|azucar|dolor, take|taking something for, letal|lethal,
       lantus|humalog|novorapid|novolog|tresiba|glargina|glucophage|jardiance|januvia|synthroid|lipitor|xanax|sibutramina,
       droga*|inyec*|tratamiento_medico|el_tratamiento|mi_tratamiento|quimio*|dialisis|dosis|dosific*|recetaron|formularon,
       medication*|medicine*|meds|drug|drugs|pill|pills|prescri*|inject*|bolus|bolo|my_treatment|chemo*|dialysis|dose|doses|dosage|dosing,
