@@ -6,7 +6,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { AppContextProvider } from './src/components/AppContextProvider';
@@ -14,11 +14,13 @@ import { AppShell } from './src/components/AppShell';
 import { createI18n } from './src/i18n/createI18n';
 import { RecoveryScreen } from './src/screens/RecoveryScreen';
 import type { AppServices } from './src/services/types';
+import { ThemePreferenceContext } from './src/theme';
 
 void SplashScreen.preventAutoHideAsync();
 
 export function App({ services }: { services: AppServices }) {
   const [i18n] = useState(createI18n);
+  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const [areFontsLoaded, fontError] = useFonts({ Fredoka_600SemiBold, Fredoka_700Bold, ...Ionicons.font });
   if (!areFontsLoaded && !fontError) return null;
 
@@ -26,11 +28,13 @@ export function App({ services }: { services: AppServices }) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
-          <ErrorBoundary FallbackComponent={RecoveryScreen} onError={() => SplashScreen.hide()}>
-            <AppContextProvider services={services}>
-              <AppShell onReady={() => SplashScreen.hide()} />
-            </AppContextProvider>
-          </ErrorBoundary>
+          <ThemePreferenceContext value={systemScheme}>
+            <ErrorBoundary FallbackComponent={RecoveryScreen} onError={() => SplashScreen.hide()}>
+              <AppContextProvider services={services}>
+                <AppShell onReady={() => SplashScreen.hide()} />
+              </AppContextProvider>
+            </ErrorBoundary>
+          </ThemePreferenceContext>
         </I18nextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

@@ -7,7 +7,7 @@ import { useSettings } from '../hooks/useSettings';
 import { useEntitlementRefresh } from '../hooks/useSubscription';
 import { selectLanguage } from '../i18n/createI18n';
 import { RootNavigator } from '../navigation/RootNavigator';
-import { ThemePreferenceContext } from '../theme';
+import { ThemePreferenceContext, useTheme } from '../theme';
 import { DraftSender } from './contribute/DraftSender';
 import { SnackbarProvider } from './ui';
 
@@ -18,6 +18,7 @@ export function AppShell({ onReady }: { onReady: () => void }) {
   const { services } = useAppContext();
   const { i18n } = useTranslation();
   const settings = useSettings();
+  const systemScheme = useTheme().scheme;
   const systemLanguage = selectLanguage(useLocales());
   const language = settings.language === 'system' ? systemLanguage : settings.language;
   useEntitlementRefresh();
@@ -37,7 +38,7 @@ export function AppShell({ onReady }: { onReady: () => void }) {
   }, [services, settings.theme]);
 
   return (
-    <ThemePreferenceContext value={settings.theme}>
+    <ThemePreferenceContext value={settings.theme === 'system' ? systemScheme : settings.theme}>
       <SnackbarProvider>
         <DraftSender />
         <RootNavigator onReady={onReady} />

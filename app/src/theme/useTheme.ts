@@ -1,14 +1,12 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, useColorScheme } from 'react-native';
-import { colorsByScheme, type Colors, type ColorScheme, type ThemePreference } from './colors';
+import { StyleSheet } from 'react-native';
+import { colorsByScheme, type Colors, type ColorScheme } from './colors';
 
-/** The user's choice at the root. Camera screens provide `dark` to their own subtree. */
-export const ThemePreferenceContext = createContext<ThemePreference>('system');
+/** The system's scheme at the root, overridden by the user's choice and by camera screens. */
+export const ThemePreferenceContext = createContext<ColorScheme>('light');
 
 export function useTheme(): { scheme: ColorScheme; colors: Colors } {
-  const preference = useContext(ThemePreferenceContext);
-  const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  const scheme = preference === 'system' ? systemScheme : preference;
+  const scheme = useContext(ThemePreferenceContext);
   return { scheme, colors: colorsByScheme[scheme] };
 }
 
