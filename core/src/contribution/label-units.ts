@@ -49,5 +49,7 @@ export function convertServingToPer100(amount: number, servingSize: number): num
 }
 
 export function mapNutrients<Value>(getValue: (key: NutrientKey) => Value): Record<NutrientKey, Value> {
-  return Object.fromEntries(nutrientKeys.map((key) => [key, getValue(key)])) as Record<NutrientKey, Value>;
+  const values = {} as Record<NutrientKey, Value>;
+  for (const key of nutrientKeys) values[key] = getValue(key);
+  return values;
 }

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Queryable } from '../database/pool.ts';
 import { importProducts, type ProductRecord } from '../products/product-repository.ts';
 import type { OutcomeCounts } from './import-counts.ts';
@@ -6,6 +7,9 @@ export const batchSize = 500;
 
 /** While PostgreSQL stores these, the caller prepares the next batch. */
 export const maxConcurrentBatchCount = 3;
+
+/** A pending batch sends its next statement only when the event loop runs. */
+const recordsPerYield = 50;
 
 /** Stores records in atomic batches, and adds their outcomes to `counts`. */
 export function createBatchWriter(database: Queryable, counts: OutcomeCounts) {
@@ -39,6 +43,7 @@ export function createBatchWriter(database: Queryable, counts: OutcomeCounts) {
     async add(record: ProductRecord): Promise<void> {
       records.push(record);
       if (records.length >= batchSize) await startBatch();
+      else if (records.length % recordsPerYield === 0) await setImmediate();
     },
 
     async flush(): Promise<void> {

@@ -36,11 +36,29 @@ function readAggregatedSet({ per, preparation, nutrients }: Record<string, unkno
     marksEstimates: true,
     getAmount(id) {
       const nutrient = isObject(nutrients) ? nutrients[id] : null;
-      if (!isObject(nutrient) || nutrient.source === 'estimate' || isLowerBound(nutrient.modifier))
+      if (!isObject(nutrient) || nutrient.source === 'estimate' || isLowerBound(nutrient.modifier)) {
         return null;
+      }
       return readNumber(nutrient.value);
     },
   };
+}
+
+function createFieldNames(prefix: string) {
+  return { modifier: `${prefix}_modifier`, per100: `${prefix}_100g`, perServing: `${prefix}_serving` };
+}
+
+type FieldNames = Record<NutritionTable['preparation'], ReturnType<typeof createFieldNames>>;
+const fieldNamesById = new Map<string, FieldNames>();
+
+/** Cached, since a property lookup with a newly built string is several times slower. */
+function getFieldNames(id: string): FieldNames {
+  let fieldNames = fieldNamesById.get(id);
+  if (!fieldNames) {
+    fieldNames = { asSold: createFieldNames(id), prepared: createFieldNames(`${id}_prepared`) };
+    fieldNamesById.set(id, fieldNames);
+  }
+  return fieldNames;
 }
 
 function readNutriments(
@@ -57,11 +75,11 @@ function readNutriments(
     isPerVolume: per === '100ml' || (isPrepared && serving !== null),
     marksEstimates: false,
     getAmount(id) {
-      const field = isPrepared ? `${id}_prepared` : id;
-      if (isLowerBound(nutriments[`${field}_modifier`])) return null;
-      const amount = readNumber(nutriments[`${field}_100g`]);
+      const fields = getFieldNames(id)[preparation];
+      if (isLowerBound(nutriments[fields.modifier])) return null;
+      const amount = readNumber(nutriments[fields.per100]);
       if (amount !== null || !isServingUsable) return amount;
-      const servingAmount = readNumber(nutriments[`${field}_serving`]);
+      const servingAmount = readNumber(nutriments[fields.perServing]);
       return servingAmount === null ? null : convertServingToPer100(servingAmount, serving.amount);
     },
   };
