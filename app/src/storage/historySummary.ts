@@ -18,20 +18,19 @@ export interface SealCount {
   count: number;
 }
 
-/** Reads only the `scan_records_by_time` index, since History runs it for its first render. */
+/** One pass over the `scan_records_by_time` index. GROUP BY would add a sort to History's first render. */
 export async function countByRating(executor: SqlExecutor, startTime: number): Promise<RatingSplit> {
-  const rows = await executor.selectRows<RatingSplit['shares'][number]>(
-    `SELECT coalesce(rating, 'unscored') AS rating, count(*) AS count FROM scan_records
-     WHERE scanned_at >= ? GROUP BY 1`,
+  const ratingColumns = ratings.map((rating) => `count(*) FILTER (WHERE rating = '${rating}') AS ${rating}`);
+  const [counts] = await executor.selectRows<Record<Rating | 'unscored', number>>(
+    `SELECT ${ratingColumns.join(', ')}, count(*) - count(rating) AS unscored
+     FROM scan_records WHERE scanned_at >= ?`,
     [startTime],
   );
-  return {
-    totalCount: sumCounts(rows),
-    shares: [...ratings, 'unscored' as const].map((rating) => ({
-      rating,
-      count: rows.find((row) => row.rating === rating)?.count ?? 0,
-    })),
-  };
+  const shares = [...ratings, 'unscored' as const].map((rating) => ({
+    rating,
+    count: counts?.[rating] ?? 0,
+  }));
+  return { totalCount: sumCounts(shares), shares };
 }
 
 /** Returns the seals that occur, most frequent first. */

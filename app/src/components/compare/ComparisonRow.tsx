@@ -37,7 +37,7 @@ export function ComparisonRow({ label, isLabelHidden, cells }: Props) {
   return (
     <View accessible aria-label={[label, ...spokenCells].join('. ')} style={styles.row}>
       {!isLabelHidden && (
-        <AppText variant="secondary" style={styles.label}>
+        <AppText variant="secondary" maxFontSizeMultiplier={1.6} style={styles.label}>
           {label}
         </AppText>
       )}
@@ -63,7 +63,7 @@ export function ComparisonRow({ label, isLabelHidden, cells }: Props) {
 }
 
 const useStyles = defineStyles((colors) => ({
-  row: { gap: 5 },
+  row: { gap: 6 },
   label: { paddingHorizontal: 8 },
   cells: { flexDirection: 'row', gap: tableMetrics.columnGap },
   cell: {
@@ -82,5 +82,5 @@ const useStyles = defineStyles((colors) => ({
     borderColor: applyOpacity(colors.selected, 0.6),
     backgroundColor: applyOpacity(colors.selected, tintOpacity),
   },
-  mark: { position: 'absolute', top: -9, right: -4 },
+  mark: { position: 'absolute', top: -8, right: -4 },
 }));

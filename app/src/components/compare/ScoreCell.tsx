@@ -43,5 +43,5 @@ export function ScoreCell({ product, columnCount }: { product: Product; columnCo
 
 const styles = StyleSheet.create({
   cell: { flexGrow: 1, alignSelf: 'stretch', alignItems: 'center', paddingVertical: 6 },
-  rating: { fontSize: 15 },
+  rating: { fontSize: 14 },
 });

@@ -54,6 +54,7 @@ export function HistoryControls({ criteria, onChangeCriteria, onStartSelection }
 const styles = StyleSheet.create({
   controls: { gap: 4 },
   searchRow: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  searchField: { flexGrow: 1, flexBasis: 160 },
-  compareButton: { minHeight: minTouchSize, paddingHorizontal: 14, borderRadius: radii.input },
+  // The field takes the spare width. With large text the button wraps, and then fills its own line.
+  searchField: { flexGrow: 100, flexBasis: 160 },
+  compareButton: { flexGrow: 1, minHeight: minTouchSize, paddingHorizontal: 14, borderRadius: radii.input },
 });

@@ -25,7 +25,7 @@ export function LowestScoredRow({ product }: { product: Product }) {
         style={styles.link}
       >
         <Icon name="swap-horizontal" size={18} color="primary" />
-        <AppText variant="label" color="primary" style={styles.linkLabel}>
+        <AppText variant="label" color="primary" maxFontSizeMultiplier={1.5} style={styles.linkLabel}>
           {t('history.summary.alternatives')}
         </AppText>
         <Icon name="chevron-forward" size={16} color="textSecondary" />
