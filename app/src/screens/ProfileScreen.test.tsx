@@ -1,5 +1,5 @@
 import { emptyHealthProfile, maxAvoidedIngredientCount } from '@pilas/core/alerts';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { openTab, pressButton, renderApp, setAppState } from '../../test/renderApp';
 import { readSettings } from '../storage/settings';
 
@@ -33,6 +33,15 @@ describe('rules', () => {
       diets: ['keto'],
       conditions: ['diabetes'],
     });
+  });
+
+  it('keeps both of two changes made before the screen updates', async () => {
+    const { readProfile } = await renderProfile();
+    const switches = screen.getAllByRole('switch', { name: /^(Milk|Peanut)/ });
+
+    await act(async () => switches.forEach((element) => fireEvent.press(element)));
+
+    expect((await readProfile()).allergens).toEqual(['milk', 'peanut']);
   });
 
   it('removes only the disabled rule', async () => {
