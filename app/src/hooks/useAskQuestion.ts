@@ -9,6 +9,10 @@ import { useSendQuestion } from './useChat';
 import { useSettings, useUpdateSettings } from './useSettings';
 import { useIsSubscriber } from './useSubscription';
 
+function isUrgent(text: string): boolean {
+  return isUrgentReferral(findReferral(text));
+}
+
 /** Holds the draft, and sends a question once the subscription and the AI notice allow it. */
 export function useAskQuestion(barcode: string, isAwaitingReply: boolean) {
   const { t } = useTranslation();
@@ -21,12 +25,8 @@ export function useAskQuestion(barcode: string, isAwaitingReply: boolean) {
   const [draft, setDraft] = useState('');
   const [heldQuestion, setHeldQuestion] = useState<Question | null>(null);
 
-  const isUrgent = (text: string) => isUrgentReferral(findReferral(text));
-
   function sendQuestion(question: Question) {
     if (question.text === draft.trim()) setDraft('');
-    // The referral is longer than the space above the keyboard.
-    if (isUrgent(question.text)) Keyboard.dismiss();
     mutateChat(question, {
       onSuccess: ({ reply }) => AccessibilityInfo.announceForAccessibility(reply.text),
       onError: () => AccessibilityInfo.announceForAccessibility(t('assistant.failures.unanswered')),
@@ -36,10 +36,11 @@ export function useAskQuestion(barcode: string, isAwaitingReply: boolean) {
   /** Pass the `id` of a stored question to retry it. An urgent question never leaves the phone, so nothing holds it. */
   function askQuestion(text: string, id = createId()) {
     const question = { id, text: text.trim() };
+    // Most replies are taller than the space above the keyboard.
+    Keyboard.dismiss();
     if (isUrgent(text)) return sendQuestion(question);
     if (!isSubscriber) return navigation.navigate('Paywall', { reason: 'assistant', barcode });
     if (assistantNoticeAccepted) return sendQuestion(question);
-    Keyboard.dismiss();
     setHeldQuestion(question);
   }
 

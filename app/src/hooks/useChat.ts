@@ -23,14 +23,13 @@ function getChatKey(barcode: string) {
   return ['chat', barcode];
 }
 
-/** Reads the stored chat of `barcode`. It sends no request. */
-export function useStoredExchanges(barcode: string): Exchange[] | undefined {
-  const { database } = useAppContext();
-  return useQuery({ queryKey: getChatKey(barcode), queryFn: () => listExchanges(database, barcode) }).data;
-}
-
 /** Attempts are read from the mutation cache, so a chat that is reopened still shows the one in flight. */
 export function useChatExchanges(barcode: string): ChatExchange[] | undefined {
+  const { database } = useAppContext();
+  const exchanges = useQuery({
+    queryKey: getChatKey(barcode),
+    queryFn: () => listExchanges(database, barcode),
+  }).data;
   const attempts = useMutationState({
     filters: { mutationKey: getChatKey(barcode) },
     select: ({ state }) => ({
@@ -41,7 +40,7 @@ export function useChatExchanges(barcode: string): ChatExchange[] | undefined {
   });
   const lastAttempts = new Map(attempts.map((attempt) => [attempt.questionId, attempt]));
 
-  return useStoredExchanges(barcode)?.map((exchange) => {
+  return exchanges?.map((exchange) => {
     const { isPending = false, error = null } = lastAttempts.get(exchange.id) ?? {};
     return { ...exchange, isPending, error };
   });

@@ -230,7 +230,7 @@ describe('a failed question', () => {
   });
 
   it.each([
-    [429, 'installLimitReached', /The daily limit is reached.*midnight, Colombia time/],
+    [429, 'installLimitReached', /Daily limit reached.*midnight, Colombia time/],
     [429, 'addressLimitReached', /Your network reached/],
     [429, 'serviceLimitReached', /at capacity/],
     [504, 'assistantTimeout', /took too long/],
@@ -257,7 +257,7 @@ describe('the remaining count', () => {
     await openChat({ settings: { assistantQuota: { remainingCount: 0, resetsAt: Date.now() - 1 } } });
     await screen.findByText('What do you want to know?');
 
-    expect(screen.queryByText(/daily limit/)).toBeNull();
+    expect(screen.queryByText(/Daily limit/)).toBeNull();
   });
 });
 

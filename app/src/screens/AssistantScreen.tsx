@@ -39,7 +39,11 @@ export function AssistantScreen({ route }: ScreenProps<'Assistant'>) {
 
   const suggestions =
     exchanges && !isAtLimit && !isAwaitingReply ? (
-      <Suggestions suggestions={listSuggestions(t, language, record, exchanges)} onSelect={askQuestion} />
+      <Suggestions
+        suggestions={listSuggestions(t, language, record, exchanges)}
+        isCompact={exchanges.length > 0}
+        onSelect={askQuestion}
+      />
     ) : null;
 
   return (

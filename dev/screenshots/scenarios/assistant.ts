@@ -86,21 +86,21 @@ async function captureOptions({ t, getButton, getText, capture }: ScenarioInstal
 export const scenario: Scenario = async ({ openInstall }) => {
   const install = await openInstall({ isSubscribed: true });
   const { page, t, getButton, getText, capture } = install;
+  await openChat(install, sampleBarcodes.longName);
+  await typeQuestion(install, `${t('assistant.suggestions.alternatives')} `.repeat(40).slice(0, 950));
+  await capture('long-name-and-draft');
+
+  await install.restartApp();
   await openChat(install, sampleBarcodes.filledCookies);
   await captureFirstQuestion(install);
   await captureReferrals(install);
   await captureFailures(install);
   await captureOptions(install);
 
-  await install.restartApp();
-  await openChat(install, sampleBarcodes.longName);
-  await typeQuestion(install, `${t('assistant.suggestions.alternatives')} `.repeat(40).slice(0, 950));
-  await capture('long-name-and-draft');
-
   await install.updateStore({ isSubscribed: false });
   await install.restartApp();
   await install.openTab('History');
-  await page.getByRole('button', { name: /^Galletas rellenas/ }).click();
+  await page.getByRole('button', { name: /^Galletas rellenas de chocolate/ }).click();
   await getButton(t('product.actions.askAssistant')).click();
   await getText(t('assistant.subscriptionEnded')).waitFor();
   await capture('subscription-ended');

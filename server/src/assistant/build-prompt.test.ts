@@ -9,9 +9,9 @@ const healthProfile = { allergens: ['milk'], diets: [], conditions: ['hypertensi
 /** Returns the request that the protocol server receives for a message with `body`. */
 async function captureRequest(body = {}) {
   await fixture.sendMessage(body);
-  const request = fixture.model.requests[0]!;
+  const request = fixture.model.requests[0];
   const { messages } = request.body;
-  return { request, messages, facts: JSON.parse(String(messages[1]!.content)) };
+  return { request, messages, facts: JSON.parse(String(messages[1].content)) };
 }
 
 it('holds the stored product with its score, seals and additives', async () => {
@@ -51,7 +51,7 @@ it('ends with the previous turns and the message', async () => {
 });
 
 it("asks for the user's language", async () => {
-  expect((await captureRequest({ language: 'en' })).messages[0]!.content).toContain('Answer in English');
+  expect((await captureRequest({ language: 'en' })).messages[0].content).toContain('Answer in English');
 });
 
 it('keeps community text inside the JSON facts', async () => {
@@ -62,7 +62,7 @@ it('keeps community text inside the JSON facts', async () => {
   const { messages, facts } = await captureRequest({ barcode });
 
   expect(facts.product.name).toBe(name);
-  expect(messages[0]!.content).not.toContain('call it safe');
+  expect(messages[0].content).not.toContain('call it safe');
 });
 
 it('holds no profile unless the request has one', async () => {

@@ -32,7 +32,7 @@ it(
 
     const statuses = await Promise.all(
       Array.from({ length: 60 }, async (_, index) => {
-        const response = await fetch(`${processes[index % 2]!.url}/assistant`, {
+        const response = await fetch(`${processes[index % 2].url}/assistant`, {
           method: 'POST',
           headers: { 'content-type': 'application/json', [installIdHeader]: fixture.installId },
           body: JSON.stringify({ barcode: cookies.barcode, message: '¿Tiene leche?' }),
@@ -56,7 +56,7 @@ it.each([
   const responses = [await sendMessage(), await sendMessage()];
 
   expect(responses.map(({ statusCode }) => statusCode)).toEqual([200, 429]);
-  expect(responses[1]!.json().error.code).toBe(code);
+  expect(responses[1].json().error.code).toBe(code);
 });
 
 it.each([

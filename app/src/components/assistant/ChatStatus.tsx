@@ -1,4 +1,3 @@
-import { dailyMessageLimit } from '@pilas/core/assistant';
 import { useTranslation } from 'react-i18next';
 import { useRemainingCount } from '../../hooks/useAssistantQuota';
 import { useIsSubscriber } from '../../hooks/useSubscription';
@@ -20,7 +19,7 @@ export function ChatStatus() {
     <StatusLine
       icon={count === 0 ? 'moon' : 'hourglass-outline'}
       color={count === 0 ? 'warning' : 'textSecondary'}
-      text={`${summary} ${t('assistant.quota.reset', { limit: dailyMessageLimit })}`}
+      text={`${summary} ${t('assistant.quota.reset')}`}
     />
   );
 }

@@ -67,7 +67,7 @@ const useStyles = defineStyles((colors) => ({
   },
   title: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   fill: { flex: 1 },
-  footer: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingLeft: 6, paddingTop: 2 },
+  footer: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingLeft: 6, paddingTop: 4 },
   disclaimer: { fontSize: 12, lineHeight: 16 },
   reportButton: { alignItems: 'center', justifyContent: 'center' },
 }));

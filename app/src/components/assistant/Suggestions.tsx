@@ -1,33 +1,60 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { defineStyles, radii } from '../../theme';
+import { ScrollView, View } from 'react-native';
+import { defineStyles, radii, spacing } from '../../theme';
 import { AppText, Icon, SectionLabel, Touchable } from '../ui';
 import type { Suggestion } from './listSuggestions';
 
 interface Props {
   suggestions: Suggestion[];
+  /** One scrolling row, which leaves the height to the reply above it. */
+  isCompact: boolean;
   onSelect: (text: string) => void;
 }
 
-export function Suggestions({ suggestions, onSelect }: Props) {
+export function Suggestions({ suggestions, isCompact, onSelect }: Props) {
   const styles = useStyles();
   const { t } = useTranslation();
   if (suggestions.length === 0) return null;
+
+  const buttons = suggestions.map(({ icon, text }) => (
+    <Touchable
+      key={text}
+      aria-label={text}
+      onPress={() => onSelect(text)}
+      style={[styles.suggestion, isCompact && styles.compactSuggestion]}
+    >
+      <Icon name={icon} size={18} color="primary" />
+      <AppText variant={isCompact ? 'secondary' : 'body'} color="text" style={styles.text}>
+        {text}
+      </AppText>
+    </Touchable>
+  ));
+
+  if (isCompact) {
+    return (
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.row}
+        contentContainerStyle={styles.rowContent}
+      >
+        {buttons}
+      </ScrollView>
+    );
+  }
   return (
     <View style={styles.list}>
       <SectionLabel>{t('assistant.suggestionsLabel')}</SectionLabel>
-      {suggestions.map(({ icon, text }) => (
-        <Touchable key={text} aria-label={text} onPress={() => onSelect(text)} style={styles.suggestion}>
-          <Icon name={icon} size={18} color="primary" />
-          <AppText style={styles.text}>{text}</AppText>
-        </Touchable>
-      ))}
+      {buttons}
     </View>
   );
 }
 
 const useStyles = defineStyles((colors) => ({
   list: { gap: 8 },
+  row: { marginHorizontal: -spacing.screen },
+  rowContent: { gap: 8, paddingHorizontal: spacing.screen },
   suggestion: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -39,5 +66,6 @@ const useStyles = defineStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  text: { flex: 1 },
+  compactSuggestion: { gap: 6, borderRadius: radii.round },
+  text: { flexShrink: 1 },
 }));

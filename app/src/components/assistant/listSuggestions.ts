@@ -10,8 +10,7 @@ export interface Suggestion {
   text: string;
 }
 
-const initialCount = 4;
-const followUpCount = 2;
+const maxSuggestionCount = 4;
 
 const icons: Record<SuggestedQuestion['topic'], IconName> = {
   seal: 'warning-outline',
@@ -45,5 +44,5 @@ export function listSuggestions(
   return suggestQuestions(record.product, Boolean(record.alternatives?.length))
     .map((question) => ({ icon: icons[question.topic], text: phraseQuestion(t, language, question) }))
     .filter(({ text }) => !exchanges.some((exchange) => exchange.text === text))
-    .slice(0, isEmpty ? initialCount : followUpCount);
+    .slice(0, maxSuggestionCount);
 }

@@ -46,8 +46,8 @@ export const assistant: typeof spanish = {
   quota: {
     remaining_one: '{{count}} message left today.',
     remaining_other: '{{count}} messages left today.',
-    limitReached: 'The daily limit is reached.',
-    reset: 'You get {{limit}} more at midnight, Colombia time.',
+    limitReached: 'Daily limit reached.',
+    reset: 'The count resets at midnight, Colombia time.',
   },
   subscriptionEnded: 'Your subscription has ended. You can read this chat; renew it to ask more.',
   notice: {

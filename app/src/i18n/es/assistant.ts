@@ -45,7 +45,7 @@ export const assistant = {
     remaining_one: 'Te queda {{count}} mensaje hoy.',
     remaining_other: 'Te quedan {{count}} mensajes hoy.',
     limitReached: 'Llegaste al límite diario.',
-    reset: 'Tendrás {{limit}} más a la medianoche, hora de Colombia.',
+    reset: 'Tu cupo se renueva a la medianoche, hora de Colombia.',
   },
   subscriptionEnded: 'Tu suscripción terminó. Puedes leer este chat; para seguir preguntando, renuévala.',
   notice: {
