@@ -43,7 +43,13 @@ export function NotFoundScreen({ navigation, route }: ScreenProps<'NotFound'>) {
         message={draft ? undefined : t(`contribute.notFound.${kind}.message`)}
       >
         <BarcodeLabel barcode={barcode} />
-{draft && <Notice icon="document-text-outline" color={getBlockingFailure(draft) ? 'warning' : 'selected'} title={describeDraftStatus(t, draft)} />}
+        {draft && (
+          <Notice
+            icon="document-text-outline"
+            color={getBlockingFailure(draft) ? 'warning' : 'selected'}
+            title={describeDraftStatus(t, draft)}
+          />
+        )}
       </StateView>
     </Screen>
   );

@@ -2,6 +2,7 @@ import { emptyDraft, photoSteps } from '@pilas/core/contribution';
 import {
   choosePhoto,
   startContribution,
+  submitFirstPhotos,
   waitForCamera,
 } from '../../../test/e2e/support/contribution-steps.ts';
 import { sampleBarcodes } from '../../sample-catalog/sample-barcodes.ts';
@@ -90,6 +91,8 @@ async function captureReview({ t, page, getText, getButton, capture }: ScenarioI
   await page.getByRole('textbox', { name: sodiumLabel }).blur();
   await page.getByRole('alert').scrollIntoViewIfNeeded();
   await capture('review-photo-and-warning');
+  await page.getByRole('img', { name: t('contribute.steps.nutrition.title') }).dblclick({ delay: 40 });
+  await capture('review-photo-zoomed');
   await getButton(t('contribute.review.hidePhoto')).click();
 
   await page.getByRole('radio', { name: t('contribute.review.perServing') }).click();
@@ -117,6 +120,19 @@ async function captureSubmission(install: ScenarioInstall) {
   await capture('already-submitted');
 }
 
+async function captureCompletion(install: ScenarioInstall) {
+  const { t, getText, getButton, capture } = install;
+  await install.enterBarcode(sampleBarcodes.provisional);
+  await getButton(t('product.complete.action')).click();
+  await getText(t('contribute.camera.denied.message')).waitFor();
+  await capture('camera-denied');
+
+  for (const step of photoSteps) await choosePhoto(install, step, await renderLabelPhoto(step));
+  await submitFirstPhotos(install);
+  await getButton(t('contribute.actions.retakePhotos')).scrollIntoViewIfNeeded();
+  await capture('completion-changes');
+}
+
 export const scenario: Scenario = async ({ openInstall }) => {
   const install = await openInstall();
   await captureNotFound(install);
@@ -124,9 +140,5 @@ export const scenario: Scenario = async ({ openInstall }) => {
   await captureExtraction(install);
   await captureReview(install);
   await captureSubmission(install);
-
-  const deniedInstall = await openInstall({ camera: 'denied' });
-  await startContribution(deniedInstall, sampleBarcodes.unknown);
-  await deniedInstall.getText(deniedInstall.t('contribute.camera.denied.message')).waitFor();
-  await deniedInstall.capture('camera-denied');
+  await captureCompletion(await openInstall({ camera: 'denied' }));
 };

@@ -39,7 +39,10 @@ export function ZoomablePhoto({ fileName, label, fit, style }: Props) {
             allowDownscaling={false}
             cachePolicy="none"
             onLoad={({ source }) => setAspectRatio(source.width / source.height)}
-            style={fitContainer(aspectRatio, { width: frame.width, height: fit === 'width' ? Infinity : frame.height })}
+            style={fitContainer(aspectRatio, {
+              width: frame.width,
+              height: fit === 'width' ? Infinity : frame.height,
+            })}
           />
         </ResumableZoom>
       )}

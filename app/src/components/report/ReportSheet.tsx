@@ -68,7 +68,14 @@ export function ReportSheet<Reason extends string>(props: Props<Reason>) {
       <AppText variant="secondary">{t('report.question')}</AppText>
       <View role="radiogroup" aria-label={t('report.question')} style={styles.reasons}>
         {reasons.map(({ value, label }) => (
-          <Chip key={value} role="radio" label={label} color={value === reason ? 'selected' : 'text'} isSelected={value === reason} onPress={() => setReason(value)} />
+          <Chip
+            key={value}
+            role="radio"
+            label={label}
+            color={value === reason ? 'selected' : 'text'}
+            isSelected={value === reason}
+            onPress={() => setReason(value)}
+          />
         ))}
       </View>
       <TextField
@@ -83,4 +90,6 @@ export function ReportSheet<Reason extends string>(props: Props<Reason>) {
   );
 }
 
-const styles = StyleSheet.create({ reasons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8 } });
+const styles = StyleSheet.create({
+  reasons: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 8, rowGap: 4 },
+});

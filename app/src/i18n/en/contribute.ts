@@ -126,7 +126,8 @@ export const contribute: typeof spanish = {
     invalidPhoto: { title: 'A photo is damaged', message: 'Retake the photos to send them.' },
     alreadySubmitted: {
       title: 'Already submitted',
-      message: 'This product already has another contribution in progress or under review. Your draft is still saved.',
+      message:
+        'This product already has another contribution in progress or under review. Your draft is still saved.',
     },
     contributionLimitReached: {
       title: "You have reached today's limit",

@@ -26,7 +26,8 @@ export function TakenPhoto({ step, fileName, onRetake, ...chrome }: Props) {
   return (
     <CaptureLayout {...chrome} controls={retakeButton}>
       <ZoomablePhoto
-        key={fileName} fit="contain"
+        key={fileName}
+        fit="contain"
         fileName={fileName}
         label={t(`contribute.steps.${step}.title`)}
         style={styles.fill}

@@ -1,17 +1,18 @@
 import type { DraftFormValues } from '@pilas/core/contribution';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SegmentedPicker } from '../../ui';
 
 /** States what the typed amounts refer to. Changing it keeps them as typed. */
 export function BasisPickers({ values }: { values: DraftFormValues }) {
   const { t } = useTranslation();
   const { setValue } = useFormContext<DraftFormValues>();
+  const { fontScale } = useWindowDimensions();
   const unit = values.isLiquid ? 'ml' : 'g';
   return (
     <View style={styles.pickers}>
-      <View style={styles.basis}>
+      <View style={[styles.basis, { flexBasis: 204 * fontScale }]}>
         <SegmentedPicker
           label={t('contribute.review.basis')}
           options={[
@@ -39,6 +40,6 @@ export function BasisPickers({ values }: { values: DraftFormValues }) {
 
 const styles = StyleSheet.create({
   pickers: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
-  basis: { flexGrow: 10, flexBasis: 204 },
+  basis: { flexGrow: 10, flexShrink: 1 },
   unit: { flexGrow: 1, flexBasis: 96 },
 });

@@ -1,7 +1,7 @@
 import type { DraftFormValues } from '@pilas/core/contribution';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useDraftActions } from '../../../hooks/useDraftActions';
 import { useReviewForm } from '../../../hooks/useReviewForm';
 import { useRootNavigation } from '../../../navigation/routes';
@@ -23,6 +23,7 @@ interface Props {
 
 export function ReviewForm({ draft, storedValues }: Props) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const navigation = useRootNavigation();
   const { saveForm, submitForm, retakePhotos } = useDraftActions(draft);
   const { form, values } = useReviewForm(storedValues, saveForm);
@@ -56,10 +57,10 @@ export function ReviewForm({ draft, storedValues }: Props) {
         <ReviewNotice draft={draft} />
         <ReviewTextField name="name" label={t('contribute.fields.name')} />
         <View style={styles.row}>
-          <View style={styles.brand}>
+          <View style={{ flexGrow: 3, flexShrink: 1, flexBasis: 170 * fontScale }}>
             <ReviewTextField name="brand" label={t('contribute.fields.brand')} autoCapitalize="words" />
           </View>
-          <View style={styles.quantity}>
+          <View style={{ flexGrow: 1, flexBasis: 120 * fontScale }}>
             <ReviewTextField name="quantity" label={t('contribute.fields.quantity')} autoCapitalize="none" />
           </View>
         </View>
@@ -86,6 +87,4 @@ export function ReviewForm({ draft, storedValues }: Props) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 10, rowGap: spacing.gap },
-  brand: { flexGrow: 3, flexBasis: 170 },
-  quantity: { flexGrow: 1, flexBasis: 120 },
 });

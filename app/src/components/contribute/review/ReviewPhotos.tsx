@@ -29,7 +29,8 @@ export function ReviewPhotos({ photos }: { photos: Draft['photos'] }) {
       {step && fileName && (
         <View>
           <ZoomablePhoto
-            key={fileName} fit="width"
+            key={fileName}
+            fit="width"
             fileName={fileName}
             label={t(`contribute.steps.${step}.title`)}
             style={{ height: height * (isKeyboardVisible ? 0.15 : 0.3) }}
