@@ -3,6 +3,7 @@ import { additives } from '@pilas/core/additives';
 import { categories } from '@pilas/core/categories';
 import { defaultScoringRules } from '@pilas/core/scoring';
 import { expect, it, onTestFinished } from 'vitest';
+import { getDatabaseUrl, replaceDatabaseName } from '../../../dev/database-url.ts';
 import { createEmptyDatabase, createTestDatabase } from '../../test/test-database.ts';
 import { getCurrentScoringRules, insertScoringRules } from '../reference-data/scoring-rules-repository.ts';
 import { assertMigrated, migrateDatabase } from './migrations.ts';
@@ -46,4 +47,10 @@ it('keeps a published rules version current', async () => {
   await migrateDatabase(url);
 
   expect(await getCurrentScoringRules(pool)).toEqual(rules);
+});
+
+it('says to create a database that does not exist', async () => {
+  const missingUrl = replaceDatabaseName(getDatabaseUrl(), 'pilas_test_missing');
+
+  await expect(migrateDatabase(missingUrl)).rejects.toThrow('Create the database, or set DATABASE_URL');
 });

@@ -13,6 +13,7 @@ export interface PoolOptions {
 /** Also limits the wait for a free connection of the pool. */
 const connectionTimeoutMs = 3000;
 const idleTransactionTimeoutMs = 60_000;
+const missingDatabaseState = '3D000';
 
 export function createPool(
   databaseUrl: string,
@@ -37,6 +38,13 @@ export function createPool(
   return pool;
 }
 
+function suggestFix(connectionError: unknown): string {
+  if (!(connectionError instanceof pg.DatabaseError)) return 'Start the server';
+  return connectionError.code === missingDatabaseState
+    ? 'Create the database'
+    : 'Check the server and the role';
+}
+
 /** Creates a pool and verifies that the database answers. Throws a `CommandError` otherwise. */
 export async function connectDatabase(databaseUrl: string, options?: PoolOptions): Promise<pg.Pool> {
   const pool = createPool(databaseUrl, options);
@@ -51,7 +59,7 @@ export async function connectDatabase(databaseUrl: string, options?: PoolOptions
     const reason = cause instanceof Error ? cause.message : String(cause);
     throw new CommandError(
       `Cannot connect to PostgreSQL at ${host}${pathname} (${reason}). ` +
-        'Start the server, or set DATABASE_URL in the environment or in .env.',
+        `${suggestFix(cause)}, or set DATABASE_URL in the environment or in .env.`,
       { cause },
     );
   }
