@@ -54,34 +54,36 @@ afterAll(async () => {
   await Promise.all([modelServer.close(), database.drop(), rm(photoDirectory, { recursive: true })]);
 });
 
-const nextBarcode = () => createBarcode(++serialNumber);
+const createNextBarcode = () => createBarcode(++serialNumber);
 const countRows = async (sql) => (await database.pool.query(`SELECT FROM ${sql}`)).rowCount;
 const listStatuses = (responses) => responses.map(({ status }) => status).sort();
-const repeat = (count, value) => Array(count).fill(value);
+const repeatValue = (count, value) => Array(count).fill(value);
 
-/** Calls `send` `count` times at once, alternating between the processes. Each call is a new install by default. */
-function sendToBoth(count, send, installId?) {
+/** Calls `sendRequest` `count` times at once, alternating between the processes. Each call is a new install by default. */
+function sendToBoth(count, sendRequest, installId?) {
   return Promise.all(
-    Array.from({ length: count }, (_, index) => send(createContributor(processes[index % 2].url, installId))),
+    Array.from({ length: count }, (_, index) =>
+      sendRequest(createContributor(processes[index % 2].url, installId)),
+    ),
   );
 }
 
 async function extractLabel(contributor) {
-  return contributor.waitForExtraction((await contributor.upload(nextBarcode())).body.id);
+  return contributor.waitForExtraction((await contributor.upload(createNextBarcode())).body.id);
 }
 
 describe('two API processes on one database and photo directory', () => {
   it('apply each migration once when both migrate at the same time', async () => {
     const fileNames = await readdir(new URL('../migrations', import.meta.url));
 
-    expect(migrationExits).toEqual(repeat(2, { exitCode: 0, stderr: '' }));
+    expect(migrationExits).toEqual(repeatValue(2, { exitCode: 0, stderr: '' }));
     expect(await countRows('schema_migrations')).toBe(fileNames.length);
   });
 
   it('let one submit what the other received, and serve its photo', async () => {
     const uploader = createContributor(processes[0].url);
     const submitter = createContributor(processes[1].url, uploader.installId);
-    const { id } = (await uploader.upload(nextBarcode())).body;
+    const { id } = (await uploader.upload(createNextBarcode())).body;
     await submitter.waitForExtraction(id);
 
     const { barcode, imageUrl } = (await submitter.submit(id)).body;
@@ -91,17 +93,19 @@ describe('two API processes on one database and photo directory', () => {
   });
 
   it('accept one of 20 concurrent contributions for a barcode', async () => {
-    const barcode = nextBarcode();
+    const barcode = createNextBarcode();
 
     const responses = await sendToBoth(20, (contributor) => contributor.upload(barcode));
 
-    expect(listStatuses(responses)).toEqual([202, ...repeat(19, 409)]);
+    expect(listStatuses(responses)).toEqual([202, ...repeatValue(19, 409)]);
   });
 
   it('run each extraction job once', async () => {
     const results = await sendToBoth(dailyCallLimit - 1, extractLabel);
 
-    expect(results.map(({ emptyDraftReason }) => emptyDraftReason)).toEqual(repeat(dailyCallLimit - 1, null));
+    expect(results.map(({ emptyDraftReason }) => emptyDraftReason)).toEqual(
+      repeatValue(dailyCallLimit - 1, null),
+    );
     expect(modelServer.requests).toHaveLength(dailyCallLimit - 1);
   });
 
@@ -116,7 +120,10 @@ describe('two API processes on one database and photo directory', () => {
 
   it('share the daily limit of assistant calls', async () => {
     modelServer.setReply({ kind: 'json', value: { referral: null, reply: 'Tiene poco sodio.' } });
-    const { barcode } = await saveProduct(database.pool, buildProductRecord({ barcode: nextBarcode() }));
+    const { barcode } = await saveProduct(
+      database.pool,
+      buildProductRecord({ barcode: createNextBarcode() }),
+    );
 
     const responses = await sendToBoth(dailyCallLimit + 2, (install) =>
       install.send('/assistant', { barcode, message: '¿Tiene mucho sodio?' }),
@@ -128,13 +135,17 @@ describe('two API processes on one database and photo directory', () => {
 
   it("share an install's daily limit of contributions", async () => {
     const contributor = createContributor(processes[0].url);
-    await contributor.upload(nextBarcode());
+    await contributor.upload(createNextBarcode());
     await database.pool.query(`UPDATE daily_counters SET count = $1 WHERE scope = 'contributions'`, [
       maxDailyContributionCount - 3,
     ]);
 
-    const responses = await sendToBoth(6, (install) => install.upload(nextBarcode()), contributor.installId);
+    const responses = await sendToBoth(
+      6,
+      (install) => install.upload(createNextBarcode()),
+      contributor.installId,
+    );
 
-    expect(listStatuses(responses)).toEqual([...repeat(3, 202), ...repeat(3, 429)]);
+    expect(listStatuses(responses)).toEqual([...repeatValue(3, 202), ...repeatValue(3, 429)]);
   });
 });

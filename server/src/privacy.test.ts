@@ -36,7 +36,7 @@ async function listTablesWith(value) {
 
 /** Uses every feature of the app, with successes, refusals and a failure of the model. */
 async function runUserJourney(baseUrl) {
-  async function send(path, body?) {
+  async function sendRequest(path, body?) {
     const response = await fetch(`${baseUrl}${path}`, {
       method: body ? 'POST' : 'GET',
       headers: {
@@ -60,15 +60,15 @@ async function runUserJourney(baseUrl) {
 
   return [
     (await contributor.submit(id)).status,
-    await send(`/products/${scannedBarcode}`),
-    await send(`/products/${scannedBarcode}/alternatives`),
-    await send(`/products/${unknownBarcode}`),
-    await send(`/products?q=${searchTerm}`),
-    await send(`/products?q=${searchTerm}&cursor=invalid`),
-    await send(`/unknown/${scannedBarcode}`),
-    await send('/assistant', question),
-    await send('/assistant', { ...question, language: 'en' }),
-    await send('/reports', { kind: 'product', barcode: scannedBarcode, reason: 'other' }),
+    await sendRequest(`/products/${scannedBarcode}`),
+    await sendRequest(`/products/${scannedBarcode}/alternatives`),
+    await sendRequest(`/products/${unknownBarcode}`),
+    await sendRequest(`/products?q=${searchTerm}`),
+    await sendRequest(`/products?q=${searchTerm}&cursor=invalid`),
+    await sendRequest(`/unknown/${scannedBarcode}`),
+    await sendRequest('/assistant', question),
+    await sendRequest('/assistant', { ...question, language: 'en' }),
+    await sendRequest('/reports', { kind: 'product', barcode: scannedBarcode, reason: 'other' }),
   ];
 }
 

@@ -19,21 +19,21 @@ export interface RouteSample {
 }
 
 let serialNumber = 0;
-const nextBarcode = () => createBarcode(++serialNumber);
+const createNextBarcode = () => createBarcode(++serialNumber);
 
 /** Returns, for each "METHOD /pattern", a function that stores what a valid request needs and describes it. */
 export function listRouteSamples(baseUrl: string, { pool }: TestDatabase) {
   const storeProduct = async () => {
-    const { barcode } = await saveProduct(pool, buildProductRecord({ barcode: nextBarcode() }));
+    const { barcode } = await saveProduct(pool, buildProductRecord({ barcode: createNextBarcode() }));
     return { barcode };
   };
   const storeUpload = async () => {
     const contributor = createContributor(baseUrl);
-    const { id } = (await contributor.upload(nextBarcode())).body;
+    const { id } = (await contributor.upload(createNextBarcode())).body;
     return { params: { id }, installId: contributor.installId };
   };
   const storeSubmission = async () => ({
-    id: (await createContributor(baseUrl).contribute(nextBarcode())).id,
+    id: (await createContributor(baseUrl).contribute(createNextBarcode())).id,
   });
   const editForm = { ...createEditBody(buildProductRecord()), allergenTags: ['milk'], traceTags: ['soy'] };
   const unusedId = '00000000-0000-4000-8000-000000000000';
@@ -65,7 +65,7 @@ export function listRouteSamples(baseUrl: string, { pool }: TestDatabase) {
     'POST /contributions': async () => {
       const photo = new Blob([await createJpeg()]);
       const photos = { frontPhoto: photo, nutritionPhoto: photo, ingredientsPhoto: photo };
-      return { multipart: { barcode: nextBarcode(), ...photos } };
+      return { multipart: { barcode: createNextBarcode(), ...photos } };
     },
     'GET /contributions/:id': storeUpload,
     'POST /contributions/:id/submit': async () => ({

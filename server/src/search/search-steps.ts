@@ -6,7 +6,7 @@ import {
   type RankBucket,
 } from './search-vector.ts';
 import type { Correction, Corrections } from './spelling.ts';
-import { exclude, matchAll, matchAny, type Tsquery } from './tsquery.ts';
+import { excludeMatches, matchAll, matchAny, type Tsquery } from './tsquery.ts';
 import { listStems, toStem } from './words.ts';
 
 /** How well a product matches, from best to worst. */
@@ -129,21 +129,22 @@ function buildTierQueries(
 
   const isExactLength = stems.length === bucket.wordCount;
   const wholeName = isExactLength ? allWords : lexemes.formatName(stems);
-  const partialName = exclude(allWords, [wholeName]);
+  const partialName = excludeMatches(allWords, [wholeName]);
 
   return {
     wholeName: allWords && wholeName,
     leadingWords: matchAll([partialName, leadingWord]),
-    words: exclude(partialName, [leadingWord]),
-    leadingPrefixes: exclude(matchAll([addedPrefixes, leadingPrefix]), [allWords]),
-    prefixes: exclude(addedPrefixes, [allWords, leadingPrefix]),
-    closeSpelling: exclude(matchAll([allClose, matchAdded('close')]), [allPrefixes]),
-    distantSpelling: exclude(matchAll([allDistant, matchAdded('distant')]), [allClose]),
+    words: excludeMatches(partialName, [leadingWord]),
+    leadingPrefixes: excludeMatches(matchAll([addedPrefixes, leadingPrefix]), [allWords]),
+    prefixes: excludeMatches(addedPrefixes, [allWords, leadingPrefix]),
+    closeSpelling: excludeMatches(matchAll([allClose, matchAdded('close')]), [allPrefixes]),
+    distantSpelling: excludeMatches(matchAll([allDistant, matchAdded('distant')]), [allClose]),
     allButOneWord:
       distantQueries.length > 1
-        ? exclude(matchAny(distantQueries.map((_, index) => matchAll(distantQueries.toSpliced(index, 1)))), [
-            allDistant,
-          ])
+        ? excludeMatches(
+            matchAny(distantQueries.map((_, index) => matchAll(distantQueries.toSpliced(index, 1)))),
+            [allDistant],
+          )
         : null,
   };
 }

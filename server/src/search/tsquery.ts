@@ -10,7 +10,7 @@ export function matchAny(operands: Tsquery[]): Tsquery {
   return satisfiableOperands.length === 0 ? null : `(${satisfiableOperands.join('|')})`;
 }
 
-export function exclude(query: Tsquery, excludedQueries: Tsquery[]): Tsquery {
+export function excludeMatches(query: Tsquery, excludedQueries: Tsquery[]): Tsquery {
   if (excludedQueries.includes(query)) return null;
   const exclusion = matchAny(excludedQueries);
   return exclusion === null ? query : matchAll([query, `!${exclusion}`]);
