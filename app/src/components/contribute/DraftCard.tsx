@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useDraftActions } from '../../hooks/useDraftActions';
 import { describeDraftStatus, getDraftName } from '../../i18n/describeDraft';
 import { useRootNavigation } from '../../navigation/routes';
@@ -15,6 +15,8 @@ export function DraftCard({ draft }: { draft: Draft }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { retryTask } = useDraftActions(draft);
+  // Large text needs the thumbnail's width.
+  const hasThumbnail = useWindowDimensions().fontScale < 1.5;
   const name = getDraftName(draft);
   const status = describeDraftStatus(t, draft);
   const failure = getBlockingFailure(draft);
@@ -27,10 +29,12 @@ export function DraftCard({ draft }: { draft: Draft }) {
           onPress={() => navigation.navigate('Contribute', { barcode: draft.barcode, mode: draft.mode })}
           style={[styles.row, styles.fill]}
         >
-          <View style={styles.thumbnail}>
-            <Icon name="camera-outline" color="textSecondary" />
-            <DraftPhoto fileName={draft.photos.front} />
-          </View>
+          {hasThumbnail && (
+            <View style={styles.thumbnail}>
+              <Icon name="camera-outline" color="textSecondary" />
+              <DraftPhoto fileName={draft.photos.front} />
+            </View>
+          )}
           <View style={styles.fill}>
             <AppText variant="label" numberOfLines={2}>
               {name}

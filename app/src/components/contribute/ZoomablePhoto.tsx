@@ -14,7 +14,8 @@ interface Props {
   style: StyleProp<ViewStyle>;
 }
 
-const maxScale = 8;
+/** A double tap zooms straight to this scale. */
+const maxScale = 4;
 
 /** Zooms with a pinch or a double tap. Give it `fileName` as its `key` to reset the zoom. */
 export function ZoomablePhoto({ fileName, label, fit, style }: Props) {
