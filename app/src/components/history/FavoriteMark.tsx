@@ -16,7 +16,7 @@ const useStyles = defineStyles((colors) => ({
   mark: {
     position: 'absolute',
     top: -6,
-    left: -6,
+    left: -10,
     width: 22,
     height: 22,
     alignItems: 'center',
