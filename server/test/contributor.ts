@@ -25,7 +25,7 @@ export async function buildUploadForm(barcode: string, overrides: Record<string,
   const form = new FormData();
   form.append('barcode', barcode);
   for (const [fieldName, photo] of Object.entries(photos)) {
-    if (photo) form.append(fieldName, new Blob([photo], { type: 'image/jpeg' }), 'photo.jpg');
+    if (photo) form.append(fieldName, new Blob([new Uint8Array(photo)], { type: 'image/jpeg' }), 'photo.jpg');
   }
   return form;
 }
