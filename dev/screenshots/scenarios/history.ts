@@ -97,7 +97,11 @@ export const scenario: Scenario = async ({ openInstall, server }) => {
     ],
   ]);
   await openTab('History');
-  await getText(t('history.unreadable.message')).scrollIntoViewIfNeeded();
-  await capture('unreadable');
+  await capture('unreadable', {
+    prepareState: () =>
+      getText(t('history.unreadable.message')).evaluate((element) =>
+        element.scrollIntoView({ block: 'center' }),
+      ),
+  });
   await captureSummary(install, 'summary-empty');
 };
