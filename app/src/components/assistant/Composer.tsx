@@ -61,7 +61,7 @@ const useStyles = defineStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  input: { maxHeight: 120 },
+  input: { maxHeight: 120, textAlignVertical: 'top' },
   // A multiline input on iOS can keep its height after its text is cleared from JavaScript.
   emptyInput: { height: minTouchSize, paddingBottom: 0 },
   sendButton: {

@@ -38,7 +38,7 @@ export function ReplyBubble({ reply: { text, kind }, onReport }: Props) {
         {isUrgent && <EmergencyCallButton />}
       </View>
       <View style={styles.footer}>
-        <AppText variant="secondary" style={[styles.fill, styles.disclaimer]}>
+        <AppText variant="secondary" maxFontSizeMultiplier={1.4} style={[styles.fill, styles.disclaimer]}>
           {referral ? t('assistant.referralDisclaimer') : t('assistant.disclaimer')}
         </AppText>
         <Touchable aria-label={t('assistant.report.action')} onPress={onReport} style={styles.reportButton}>

@@ -66,6 +66,6 @@ const useStyles = defineStyles((colors) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  compactSuggestion: { gap: 6, borderRadius: radii.round },
+  compactSuggestion: { maxWidth: 280, gap: 6, borderRadius: radii.round },
   text: { flexShrink: 1 },
 }));
