@@ -14,7 +14,7 @@ import { AppShell } from './src/components/AppShell';
 import { createI18n } from './src/i18n/createI18n';
 import { RecoveryScreen } from './src/screens/RecoveryScreen';
 import type { AppServices } from './src/services/types';
-import { ThemePreferenceContext } from './src/theme';
+import { ColorSchemeContext } from './src/theme';
 
 void SplashScreen.preventAutoHideAsync();
 
@@ -28,13 +28,13 @@ export function App({ services }: { services: AppServices }) {
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
         <I18nextProvider i18n={i18n}>
-          <ThemePreferenceContext value={systemScheme}>
+          <ColorSchemeContext value={systemScheme}>
             <ErrorBoundary FallbackComponent={RecoveryScreen} onError={() => SplashScreen.hide()}>
               <AppContextProvider services={services}>
                 <AppShell onReady={() => SplashScreen.hide()} />
               </AppContextProvider>
             </ErrorBoundary>
-          </ThemePreferenceContext>
+          </ColorSchemeContext>
         </I18nextProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

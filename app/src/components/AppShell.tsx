@@ -7,7 +7,7 @@ import { useSettings } from '../hooks/useSettings';
 import { useEntitlementRefresh } from '../hooks/useSubscription';
 import { selectLanguage } from '../i18n/createI18n';
 import { RootNavigator } from '../navigation/RootNavigator';
-import { ThemePreferenceContext, useTheme } from '../theme';
+import { ColorSchemeContext, useTheme } from '../theme';
 import { DraftSender } from './contribute/DraftSender';
 import { SnackbarProvider } from './ui';
 
@@ -38,11 +38,11 @@ export function AppShell({ onReady }: { onReady: () => void }) {
   }, [services, settings.theme]);
 
   return (
-    <ThemePreferenceContext value={settings.theme === 'system' ? systemScheme : settings.theme}>
+    <ColorSchemeContext value={settings.theme === 'system' ? systemScheme : settings.theme}>
       <SnackbarProvider>
         <DraftSender />
         <RootNavigator onReady={onReady} />
       </SnackbarProvider>
-    </ThemePreferenceContext>
+    </ColorSchemeContext>
   );
 }

@@ -18,7 +18,9 @@ export function useSettingsMutation() {
   const queryClient = useQueryClient();
   return useMutation({
     mutationKey: settingsQueryKey,
-    onMutate: (changes: Partial<Settings>) => {
+    onMutate: async (changes: Partial<Settings>) => {
+      // A read that is in flight would overwrite the changes.
+      await queryClient.cancelQueries({ queryKey: settingsQueryKey });
       queryClient.setQueryData<Settings>(
         settingsQueryKey,
         (settings) => settings && { ...settings, ...changes },

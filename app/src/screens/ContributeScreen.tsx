@@ -6,7 +6,7 @@ import { Screen, ScreenHeader } from '../components/ui';
 import { useDraft } from '../hooks/useDrafts';
 import { useOpenPublishedProduct } from '../hooks/useOpenPublishedProduct';
 import type { ScreenProps } from '../navigation/routes';
-import { ThemePreferenceContext } from '../theme';
+import { ColorSchemeContext } from '../theme';
 
 /** Shows the stage of the stored draft, so leaving the screen or the app at any point loses nothing. */
 export function ContributeScreen({ route: { params } }: ScreenProps<'Contribute'>) {
@@ -16,9 +16,9 @@ export function ContributeScreen({ route: { params } }: ScreenProps<'Contribute'
   if (draft === undefined) return <Screen header={<ScreenHeader />}>{null}</Screen>;
   if (draft === null || draft.stage === 'photos') {
     return (
-      <ThemePreferenceContext value="dark">
+      <ColorSchemeContext value="dark">
         <PhotoCapture target={params} draft={draft} />
-      </ThemePreferenceContext>
+      </ColorSchemeContext>
     );
   }
   if (draft.stage === 'review' && draft.form) return <ReviewForm draft={draft} storedValues={draft.form} />;

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import { colorsByScheme, type Colors, type ColorScheme } from './colors';
 
 /** The system's scheme at the root, overridden by the user's choice and by camera screens. */
-export const ThemePreferenceContext = createContext<ColorScheme>('light');
+export const ColorSchemeContext = createContext<ColorScheme>('light');
 
 export function useTheme(): { scheme: ColorScheme; colors: Colors } {
-  const scheme = useContext(ThemePreferenceContext);
+  const scheme = useContext(ColorSchemeContext);
   return { scheme, colors: colorsByScheme[scheme] };
 }
 

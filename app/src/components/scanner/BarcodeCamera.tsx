@@ -4,7 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
-import { spacing, ThemePreferenceContext } from '../../theme';
+import { spacing, ColorSchemeContext } from '../../theme';
 import { IconButton, Screen } from '../ui';
 import { AimingGuide } from './AimingGuide';
 import { CameraShade } from './CameraShade';
@@ -51,7 +51,7 @@ export function BarcodeCamera({ isActive, onRead, onTypedBarcode, onMountError }
   );
 
   return (
-    <ThemePreferenceContext value="dark">
+    <ColorSchemeContext value="dark">
       <Screen
         isScrollable={false}
         backdrop={preview}
@@ -62,7 +62,7 @@ export function BarcodeCamera({ isActive, onRead, onTypedBarcode, onMountError }
           {isActive && <AimingGuide />}
         </Pressable>
       </Screen>
-    </ThemePreferenceContext>
+    </ColorSchemeContext>
   );
 }
 
