@@ -1,6 +1,7 @@
 export * from './convert-transcription.ts';
 export * from './draft-form.ts';
 export * from './draft.ts';
+export * from './is-unmoderated.ts';
 export * from './label-units.ts';
 export * from './merge-draft.ts';
 export * from './parse-decimal.ts';
