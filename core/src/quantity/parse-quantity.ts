@@ -22,6 +22,7 @@ const maxAmount = 100_000;
 /** Two statements of one amount, such as "1 kg (1000 g)", may differ by this share due to rounding. */
 const roundingTolerance = 0.02;
 
+const plainPattern = /^([1-9]\d{0,4}) ?(g|ml)$/;
 /** A number and the word after it. The lookbehind excludes a fraction, a range and a negative number. */
 const measurePattern = /(?<![\d.,/⁄-])(\d+(?:[.,]\d+)*|[.,]\d+) ?(cm3|[a-z]+)/g;
 const countWords = '(?:u|un|und|unds|unid|unidades|sobres|paquetes|bolsas|latas|botellas|barras|pack)\\.?';
@@ -36,7 +37,11 @@ const drainedWeightPattern = /(?:peso|masa) (?:escurrid|drenad).*/;
  * Returns null when `text` has no metric amount, or has amounts that disagree.
  */
 export function parseQuantity(text: string): Quantity | null {
-  if (text.length > maxTextLength) return null;
+  if (text === '' || text.length > maxTextLength) return null;
+  // Most texts are as plain as "250 g", and need no normalization.
+  const [, plainDigits, plainUnit] = plainPattern.exec(text) ?? [];
+  if (plainUnit === 'g' || plainUnit === 'ml') return { amount: Number(plainDigits), unit: plainUnit };
+
   const normalizedText = text
     .normalize('NFKC')
     .toLowerCase()

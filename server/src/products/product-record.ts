@@ -39,7 +39,9 @@ const columnsByField = {
   attribution: 'attribution',
   status: 'status',
   moderatedAt: 'moderated_at',
-} satisfies Record<keyof ProductRecord, string>;
+} as const satisfies Record<keyof ProductRecord, string>;
+
+type RecordColumn = (typeof columnsByField)[keyof ProductRecord];
 
 const recordFields = Object.keys(columnsByField) as (keyof ProductRecord)[];
 
@@ -90,7 +92,25 @@ export function deriveColumnValues(record: ProductRecord, rules: ScoringRules) {
 
 /** Returns the values of `recordColumns` and `derivedColumns`, for `json_populate_recordset`. */
 export function toColumnValues(record: ProductRecord, rules: ScoringRules): Record<string, unknown> {
-  const values: Record<string, unknown> = deriveColumnValues(record, rules);
-  for (const field of recordFields) values[columnsByField[field]] = record[field];
-  return values;
+  // A literal is faster to build and to serialize than an object that is filled in a loop.
+  return {
+    barcode: record.barcode,
+    name: record.name,
+    brand: record.brand,
+    category_id: record.categoryId,
+    quantity: record.quantity,
+    serving_size: record.servingSize,
+    image_url: record.imageUrl,
+    is_liquid: record.isLiquid,
+    preparation: record.preparation,
+    nutrients: record.nutrients,
+    ingredients_text: record.ingredientsText,
+    has_unmoderated_ingredients: record.hasUnmoderatedIngredients,
+    declared_tags: record.declaredTags,
+    source: record.source,
+    attribution: record.attribution,
+    status: record.status,
+    moderated_at: record.moderatedAt,
+    ...deriveColumnValues(record, rules),
+  } satisfies Record<RecordColumn, unknown>;
 }

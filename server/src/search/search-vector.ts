@@ -29,12 +29,20 @@ export const rankBuckets: RankBucket[] = [true, false].flatMap((isScored) =>
 export function createLexemeFormatter(bucketKey: string) {
   return {
     /** A word of the name or the brand. */
-    formatWord: (stem: string) => `'${bucketKey}:${stem}'`,
+    formatWord(stem: string) {
+      return `'${bucketKey}:${stem}'`;
+    },
     /** The first word of the name or the brand. */
-    formatFirstWord: (stem: string) => `'${bucketKey}^${stem}'`,
+    formatFirstWord(stem: string) {
+      return `'${bucketKey}^${stem}'`;
+    },
     /** The whole name, in any word order. The cut keeps it within PostgreSQL's limit on a lexeme. */
-    formatName: (stems: string[]) => `'${bucketKey}=${stems.toSorted().slice(0, 10).join(' ')}'`,
-    formatCategory: (categoryId: string) => `'${bucketKey}#${categoryId}'`,
+    formatName(stems: string[]) {
+      return `'${bucketKey}=${stems.toSorted().slice(0, 10).join(' ')}'`;
+    },
+    formatCategory(categoryId: string) {
+      return `'${bucketKey}#${categoryId}'`;
+    },
   };
 }
 export type LexemeFormatter = ReturnType<typeof createLexemeFormatter>;
