@@ -1,11 +1,10 @@
-import { canCompleteProduct } from '@pilas/core/contribution';
+import { canCompleteProduct, isUnmoderated } from '@pilas/core/contribution';
 import type pg from 'pg';
 import type { Queryable } from '../database/pool.ts';
 import { withTransaction } from '../database/transaction.ts';
 import { findProduct } from '../products/product-repository.ts';
 import { ContributionError } from './contribution-error.ts';
 import { findContribution, findReservation, type Contribution } from './contribution-repository.ts';
-import { isUnmoderated } from './product-changes.ts';
 
 /** Runs `work` in a transaction that excludes every other contribution or moderation of `barcode`. */
 export function withBarcodeLock<Result>(

@@ -13,14 +13,6 @@ import type { SubmittedContribution } from './contribution-repository.ts';
 
 type Submission = Pick<SubmittedContribution, 'id' | 'barcode' | 'submittedDraft'>;
 
-/** True while the product shows the community badge. */
-export function isUnmoderated({
-  source,
-  moderatedAt,
-}: Pick<ProductRecord, 'source' | 'moderatedAt'>): boolean {
-  return source === 'community' && moderatedAt === null;
-}
-
 export function toDraft(record: ProductRecord | null): PartialDraft {
   if (!record) return emptyDraft;
   return {

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
+import { isUnmoderated } from '@pilas/core/contribution';
 import type { Queryable } from '../database/pool.ts';
 import { findProductRecord, saveProduct, type ProductRecord } from '../products/product-repository.ts';
-import { isUnmoderated } from './product-changes.ts';
 
 /** `catalog` is the imported state before a change. Only `contribution` revisions hold unmoderated values. */
 export type RevisionCause =

@@ -1,9 +1,9 @@
 import { barcodeSchema } from '@pilas/core/api';
+import { isUnmoderated } from '@pilas/core/contribution';
 import type { FastifyReply } from 'fastify';
 import type pg from 'pg';
 import { z } from 'zod';
 import { listPendingContributions } from '../contributions/contribution-repository.ts';
-import { isUnmoderated } from '../contributions/product-changes.ts';
 import { listRevisions } from '../contributions/revision-repository.ts';
 import type { HttpServer } from '../http/create-http-server.ts';
 import { HttpError } from '../http/http-error.ts';
