@@ -9,6 +9,7 @@ export const failureRemedies = {
   serverUnavailable: 'automaticRetry',
   extractionTimeout: 'retry',
   alreadySubmitted: 'retry',
+  ownContributionPending: 'retry',
   contributionLimitReached: 'retry',
   unexpected: 'retry',
   notFood: 'retake',

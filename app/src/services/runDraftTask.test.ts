@@ -42,6 +42,7 @@ it.each([
   ['serverUnavailable', createErrorResponse(503, 'photoStoreUnavailable')],
   ['serverUnavailable', createErrorResponse(429, 'rateLimited')],
   ['contributionLimitReached', createErrorResponse(429, 'contributionLimitReached')],
+  ['alreadySubmitted', createErrorResponse(409, 'alreadySubmitted')],
   ['installBlocked', createErrorResponse(403, 'installBlocked')],
   ['unexpected', createErrorResponse(400, 'invalidRequest')],
 ])('stores the failure %s for upload response %#', async (failure, response) => {
@@ -88,14 +89,40 @@ it('adds no History row for a draft that was deleted during its submission', asy
   expect(await findScanRecord(context.database, barcode)).toBeNull();
 });
 
-it('keeps a product free when an earlier attempt published it', async () => {
-  const context = await createContextWithDraft(submission);
-  context.fakeApi.addRoute('POST', submitPath, () => createErrorResponse(409, 'alreadySubmitted'));
-  context.contributions.response = { status: 'published', hasPendingCorrection: false };
+describe('edits after an attempt that published earlier values', () => {
+  async function createContextAfterLostResponse() {
+    const context = await createContextWithDraft(submission);
+    context.fakeApi.addRoute('POST', new RegExp(`${contributionId}/submit$`), () =>
+      createErrorResponse(409, 'alreadySubmitted'),
+    );
+    context.contributions.response = { status: 'published', hasPendingCorrection: false };
+    await runTask(context);
+    return context;
+  }
 
-  await runTask(context);
+  it('keeps the product free', async () => {
+    const { database } = await createContextAfterLostResponse();
 
-  expect(await isOwnContribution(context.database, barcode)).toBe(true);
+    expect(await isOwnContribution(database, barcode)).toBe(true);
+  });
+
+  it('submits the edits as a new contribution', async () => {
+    const context = await createContextAfterLostResponse();
+
+    await runTask(context);
+
+    expect((await runTask(context)).stage).toBe('published');
+  });
+
+  it('keeps the edits while the earlier values await a moderator', async () => {
+    const context = await createContextAfterLostResponse();
+    context.fakeApi.addRoute('POST', uploadPath, () => createErrorResponse(409, 'alreadySubmitted'));
+
+    expect(await runTask(context)).toMatchObject({
+      failure: 'ownContributionPending',
+      form: submission.form,
+    });
+  });
 });
 
 it('downloads the known values of a completion that has no History row', async () => {

@@ -2,7 +2,7 @@ import { draftFormSchema, extractionTimeoutMs, photoSteps } from '@pilas/core/co
 import type { Language } from '@pilas/core/language';
 import { StorageError } from '../storage/database';
 import { findDraft, updateDraft, type Draft, type DraftFailure } from '../storage/drafts';
-import { addOwnContribution } from '../storage/ownContributions';
+import { addOwnContribution, isOwnContribution } from '../storage/ownContributions';
 import { ApiError, ConnectionError, hasErrorCode } from './apiClient';
 import type { AppContext } from './appContext';
 import { fetchContribution, submitContribution, uploadPhotos } from './contributionsApi';
@@ -54,7 +54,8 @@ async function attemptTask(context: TaskContext, draft: Draft): Promise<Partial<
   return { failure: draft.failure };
 }
 
-async function uploadDraft({ api, services, signal }: TaskContext, draft: Draft): Promise<Partial<Draft>> {
+async function uploadDraft(context: TaskContext, draft: Draft): Promise<Partial<Draft>> {
+  const { api, database, services, signal } = context;
   const photos = [];
   for (const step of photoSteps) {
     const fileName = draft.photos[step];
@@ -66,8 +67,15 @@ async function uploadDraft({ api, services, signal }: TaskContext, draft: Draft)
   const knownProduct =
     draft.knownProduct ??
     (draft.mode === 'complete' ? await fetchProduct(api, [draft.barcode], signal) : null);
-  const { id } = await uploadPhotos(api, draft.barcode, photos, signal);
-  return { contributionId: id, extractionStartedAt: Date.now(), knownProduct };
+  try {
+    const { id } = await uploadPhotos(api, draft.barcode, photos, signal);
+    return { contributionId: id, extractionStartedAt: Date.now(), knownProduct };
+  } catch (error) {
+    if (hasErrorCode(error, 'alreadySubmitted') && (await isOwnContribution(database, draft.barcode))) {
+      return { failure: 'ownContributionPending' };
+    }
+    throw error;
+  }
 }
 
 async function pollExtraction(
@@ -104,22 +112,21 @@ async function submitDraft(
   const productDraft = draftFormSchema.safeParse(draft.form).data;
   if (!productDraft) return { stage: 'review' };
 
-  const { hasPendingCorrection, ...product } = await submitContribution(
-    api,
-    contributionId,
-    productDraft,
-    signal,
-  ).catch(async (error: unknown) => {
-    // An earlier attempt whose response was lost may have published other values. That product stays free.
-    if (hasErrorCode(error, 'alreadySubmitted')) {
+  const response = await submitContribution(api, contributionId, productDraft, signal).catch(
+    async (error: unknown) => {
+      if (!hasErrorCode(error, 'alreadySubmitted')) throw error;
       const { status } = await fetchContribution(api, contributionId, signal);
-      if (status === 'published') await addOwnContribution(database, draft.barcode);
-    }
-    throw error;
-  });
+      if (status !== 'published') throw error;
+      return null;
+    },
+  );
   // After "Delete all local data", a late response must not add a row to the empty History.
   if ((await findDraft(database, draft.barcode))?.id !== draft.id) return {};
-  await addOwnContribution(database, product.barcode);
+  await addOwnContribution(database, draft.barcode);
+  // An attempt whose response was lost has published earlier values, so the edits need a new contribution.
+  if (!response) return { contributionId: null };
+
+  const { hasPendingCorrection, ...product } = response;
   await onAdmitted(await admitProduct(context, product));
   return { stage: 'published', hasPendingCorrection };
 }

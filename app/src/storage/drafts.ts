@@ -18,6 +18,7 @@ const draftFailures = [
   'photoTooLarge',
   'invalidPhoto',
   'alreadySubmitted',
+  'ownContributionPending',
   'contributionLimitReached',
   'contributionRejected',
   'installBlocked',

@@ -118,6 +118,12 @@ async function captureSubmission(install: ScenarioInstall) {
   await getText(t('contribute.failures.alreadySubmitted.title')).click();
   await getButton(t('contribute.actions.findProduct')).waitFor();
   await capture('already-submitted');
+
+  install.stubResponses(statusPath, { status: 'published', hasPendingCorrection: false });
+  install.failResponses(uploadPath, 409, 'alreadySubmitted');
+  await getButton(t('common.retry')).click();
+  await getText(t('contribute.failures.ownContributionPending.message')).waitFor();
+  await capture('own-contribution-pending');
 }
 
 async function captureCompletion(install: ScenarioInstall) {

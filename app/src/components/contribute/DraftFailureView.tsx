@@ -16,11 +16,15 @@ const failureScenes: Partial<Record<DraftFailure, SceneName>> = {
   noConnection: 'offline',
   extractionTimeout: 'extracting',
   alreadySubmitted: 'labelPhotos',
+  ownContributionPending: 'submitted',
   contributionLimitReached: 'submitted',
 };
 
+/** The product may be in the catalog after these failures. */
+const conflictFailures: DraftFailure[] = ['alreadySubmitted', 'ownContributionPending'];
+
 /** Typed data could not be submitted after these failures either. */
-const failuresWithoutForm: DraftFailure[] = ['photoTooLarge', 'invalidPhoto', 'alreadySubmitted'];
+const failuresWithoutForm: DraftFailure[] = ['photoTooLarge', 'invalidPhoto', ...conflictFailures];
 
 export function DraftFailureView({ draft, failure }: Props) {
   const { t } = useTranslation();
@@ -47,7 +51,7 @@ export function DraftFailureView({ draft, failure }: Props) {
           onPress={openForm}
         />
       )}
-      {failure === 'alreadySubmitted' && (
+      {conflictFailures.includes(failure) && (
         <Button
           variant="outline"
           label={t('contribute.actions.findProduct')}

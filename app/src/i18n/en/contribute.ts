@@ -129,6 +129,11 @@ export const contribute: typeof spanish = {
       message:
         'This product already has another contribution in progress or under review. Your draft is still saved.',
     },
+    ownContributionPending: {
+      title: 'Your first version is published',
+      message:
+        'Your changes are still saved: send them once a moderator has reviewed it. If it is urgent, open the product and report the error.',
+    },
     contributionLimitReached: {
       title: "You have reached today's limit",
       message: 'Thanks for so many contributions. Your draft is saved for tomorrow.',

@@ -126,6 +126,11 @@ export const contribute = {
       title: 'Ya fue enviado',
       message: 'Este producto ya tiene otro aporte en curso o en revisión. Tu borrador sigue guardado.',
     },
+    ownContributionPending: {
+      title: 'Tu primer envío ya se publicó',
+      message:
+        'Tus cambios siguen guardados: envíalos cuando un moderador lo revise. Si es urgente, abre el producto y reporta el error.',
+    },
     contributionLimitReached: {
       title: 'Llegaste al límite de hoy',
       message: 'Gracias por tantos aportes. Tu borrador queda guardado para mañana.',
