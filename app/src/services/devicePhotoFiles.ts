@@ -23,11 +23,20 @@ export const devicePhotoFiles: PhotoFiles = {
     return assets?.[0]?.uri ?? null;
   },
   async savePhoto(sourceUri, fileName, maxSidePixels) {
-    const compressedUri = await compressPhoto(sourceUri, maxSidePixels, (uri) => new File(uri).size);
-    getPhotoDirectory().create({ idempotent: true });
-    await new File(compressedUri).move(getPhotoFile(fileName));
-    // The camera and the picker leave a full-size copy in the cache.
-    if (sourceUri.startsWith(Paths.cache.uri)) deleteIfPresent(new File(sourceUri));
+    const jpegFiles: File[] = [];
+    try {
+      const jpegUri = await compressPhoto(sourceUri, maxSidePixels, (uri) => {
+        const file = new File(uri);
+        jpegFiles.push(file);
+        return file.size;
+      });
+      getPhotoDirectory().create({ idempotent: true });
+      await new File(jpegUri).move(getPhotoFile(fileName));
+    } finally {
+      // The cache holds each JPEG that was not moved, and a full-size source that can have GPS data.
+      jpegFiles.forEach(deleteIfPresent);
+      if (sourceUri.startsWith(Paths.cache.uri)) deleteIfPresent(new File(sourceUri));
+    }
   },
   getPhotoUri: async (fileName) => getPhotoFile(fileName).uri,
   async readPhoto(fileName) {
