@@ -43,6 +43,17 @@ async function captureFirstQuestion(install: ScenarioInstall) {
   await getButton(t('common.close')).click();
 }
 
+async function captureLongReply(install: ScenarioInstall) {
+  const { t, stubResponses, capture } = install;
+  const reply = Array.from({ length: 12 }, (_, index) => `${index + 1}. ${t('common.disclaimer')}`).join(
+    '\n\n',
+  );
+  const restoreResponses = stubResponses(assistantPath, { reply, referral: null, remainingMessageCount: 38 });
+  await askQuestion(install, t('assistant.suggestions.alternatives'), `12. ${t('common.disclaimer')}`);
+  await capture('long-reply');
+  restoreResponses();
+}
+
 async function captureReferrals(install: ScenarioInstall) {
   const { t, capture } = install;
   await askQuestion(
@@ -93,6 +104,7 @@ export const scenario: Scenario = async ({ openInstall }) => {
   await install.restartApp();
   await openChat(install, sampleBarcodes.filledCookies);
   await captureFirstQuestion(install);
+  await captureLongReply(install);
   await captureReferrals(install);
   await captureFailures(install);
   await captureOptions(install);

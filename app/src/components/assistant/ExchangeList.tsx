@@ -1,6 +1,7 @@
-import { useEffect, useRef, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { ChatExchange } from '../../hooks/useChat';
+import { useScrollToLastReply } from '../../hooks/useScrollToLastReply';
 import { spacing } from '../../theme';
 import { ExchangeView } from './ExchangeView';
 
@@ -15,14 +16,14 @@ interface Props {
 
 /** Inverted, so that it opens at the last message and keeps it in view when the keyboard appears. */
 export function ExchangeList({ exchanges, footer, onRetry, onReport }: Props) {
-  const listRef = useRef<FlatList<ChatExchange>>(null);
-  const lastId = exchanges.at(-1)?.id;
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [lastId]);
+  const lastExchange = exchanges.at(-1);
+  const { listRef, onListLayout, onReplyLayout, onFooterLayout } = useScrollToLastReply(lastExchange);
 
   return (
     <FlatList
       ref={listRef}
       inverted
+      onLayout={onListLayout}
       data={[...exchanges].reverse()}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (
@@ -30,9 +31,10 @@ export function ExchangeList({ exchanges, footer, onRetry, onReport }: Props) {
           exchange={item}
           onRetry={onRetry && (() => onRetry(item))}
           onReport={() => onReport(item)}
+          onReplyLayout={item === lastExchange ? onReplyLayout : undefined}
         />
       )}
-      ListHeaderComponent={footer}
+      ListHeaderComponent={<View onLayout={onFooterLayout}>{footer}</View>}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     />

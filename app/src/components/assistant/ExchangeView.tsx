@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import type { ChatExchange } from '../../hooks/useChat';
 import { fills, radii, spacing } from '../../theme';
 import { AppText } from '../ui';
@@ -11,9 +11,11 @@ interface Props {
   exchange: ChatExchange;
   onRetry?: () => void;
   onReport: () => void;
+  onReplyLayout?: (event: LayoutChangeEvent) => void;
 }
 
-export function ExchangeView({ exchange: { text, reply, isPending, error }, onRetry, onReport }: Props) {
+export function ExchangeView({ exchange, onRetry, onReport, onReplyLayout }: Props) {
+  const { text, reply, isPending, error } = exchange;
   const { t } = useTranslation();
   return (
     <View style={styles.exchange}>
@@ -22,7 +24,11 @@ export function ExchangeView({ exchange: { text, reply, isPending, error }, onRe
           {text}
         </AppText>
       </View>
-      {reply && <ReplyBubble reply={reply} onReport={onReport} />}
+      {reply && (
+        <View onLayout={onReplyLayout}>
+          <ReplyBubble reply={reply} onReport={onReport} />
+        </View>
+      )}
       {!reply && (isPending ? <TypingIndicator /> : <FailureLine error={error} onRetry={onRetry} />)}
     </View>
   );

@@ -34,8 +34,8 @@ export function ReplyBubble({ reply: { text, kind }, onReport }: Props) {
             </AppText>
           </View>
         )}
-        <AppText selectable>{text}</AppText>
         {isUrgent && <EmergencyCallButton />}
+        <AppText selectable>{text}</AppText>
       </View>
       <View style={styles.footer}>
         <AppText variant="secondary" maxFontSizeMultiplier={1.4} style={[styles.fill, styles.disclaimer]}>
