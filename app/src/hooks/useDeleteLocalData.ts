@@ -1,3 +1,4 @@
+import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { deleteUserData } from '../storage/deleteUserData';
 import { settingsQueryKey } from './queryClient';
@@ -6,6 +7,13 @@ import { useAppContext } from './useAppContext';
 export function useDeleteLocalData() {
   const { database, services } = useAppContext();
   const queryClient = useQueryClient();
+  const navigation = useNavigation();
+  const route = useRoute();
+
+  /** The other tabs get new route keys and remount, which discards the text typed in them. */
+  function resetOtherTabs() {
+    navigation.dispatch(CommonActions.reset({ routes: [route] }));
+  }
 
   async function dropCachedQueries() {
     // The settings are read again instead of reset, since a reset would suspend the whole app.
@@ -16,6 +24,7 @@ export function useDeleteLocalData() {
   return useMutation({
     mutationFn: async () => {
       await deleteUserData(database);
+      resetOtherTabs();
       await dropCachedQueries();
       await Promise.all([services.photoFiles.deleteAll(), services.clearImageCache()]);
     },

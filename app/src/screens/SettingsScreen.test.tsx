@@ -1,7 +1,8 @@
 import { entitlementMaxAgeMs } from '@pilas/core/subscription';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildProduct } from '../../../test/fixtures/build-product';
 import { openTab, pressButton, renderApp } from '../../test/renderApp';
+import { search } from '../i18n/en/search';
 import { findScanRecord } from '../storage/scanRecords';
 import { readSettings } from '../storage/settings';
 
@@ -116,6 +117,19 @@ describe('delete all local data', () => {
     await openTab('History');
 
     await waitFor(() => expect(screen.queryByText(product.name)).toBeNull());
+  });
+
+  it('clears the text typed in Search', async () => {
+    await renderApp({ isSubscriber: true });
+    await openTab('Search');
+    fireEvent.changeText(await screen.findByPlaceholderText(search.placeholder), 'arepa');
+    await openTab('Settings');
+
+    await confirmDeletion();
+    await screen.findByText('Your data has been deleted from this phone.');
+    await openTab('Search');
+
+    expect(await screen.findByPlaceholderText(search.placeholder)).toHaveDisplayValue('');
   });
 
   it('offers a retry when an image cannot be deleted', async () => {

@@ -23,7 +23,7 @@ const privacy = {
       paragraphs: [
         'With your consent, we send the three photos to an external artificial intelligence (AI) service that reads the label. We first remove their location and other metadata.',
         "The product's data and the front photo become public. The other two photos are kept for moderators. Keep people and documents out of the picture.",
-        'We store the photos and the data with your install identifier. If you do not finish, we delete them after about 7 days.',
+        'We store the photos and the data with your install identifier, which also serves to count your contributions of the day and to block abuse. If you do not finish, we delete them after about 7 days. If a moderator rejects them, we delete the photos.',
       ],
     },
     {
@@ -45,7 +45,7 @@ const privacy = {
       paragraphs: [
         "Your phone's store processes payments. Pilas sees neither your card nor your name.",
         "On Android, codes are read with Google's ML Kit, which may send diagnostic and usage data to Google.",
-        'On iPhone, iCloud and computer backups can include the data of Pilas, including your history and profile. You can exclude Pilas in the iCloud settings. On Android, backups of Pilas are turned off.',
+        'On iPhone, iCloud and computer backups can include the data of Pilas, including your history, profile, chats and drafts with their photos. You can exclude Pilas in the iCloud settings. On Android, backups of Pilas are turned off.',
       ],
     },
     {

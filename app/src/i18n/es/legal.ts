@@ -21,7 +21,7 @@ const privacy = {
       paragraphs: [
         'Con tu permiso, enviamos las tres fotos a un servicio externo de inteligencia artificial (IA) que lee la etiqueta. Antes les quitamos la ubicación y los demás metadatos.',
         'Los datos del producto y la foto del frente quedan públicos. Las otras dos fotos quedan para quienes moderan. Evita que salgan personas o documentos.',
-        'Guardamos las fotos y los datos junto con tu identificador de instalación. Si no terminas el envío, los borramos después de unos 7 días.',
+        'Guardamos las fotos y los datos junto con tu identificador de instalación, que también sirve para contar tus aportes del día y bloquear abusos. Si no terminas el envío, los borramos después de unos 7 días. Si un moderador los rechaza, borramos las fotos.',
       ],
     },
     {
@@ -43,7 +43,7 @@ const privacy = {
       paragraphs: [
         'La tienda de tu teléfono procesa los pagos. Pilas no ve tu tarjeta ni tu nombre.',
         'En Android, los códigos se leen con ML Kit, de Google, que puede enviarle a Google datos de diagnóstico y de uso.',
-        'En iPhone, las copias de seguridad de iCloud o del computador pueden incluir los datos de Pilas, también tu historial y tu perfil. Puedes excluir a Pilas en los ajustes de iCloud. En Android, las copias de seguridad de Pilas están desactivadas.',
+        'En iPhone, las copias de seguridad de iCloud o del computador pueden incluir los datos de Pilas, también tu historial, tu perfil, tus chats y tus borradores con sus fotos. Puedes excluir a Pilas en los ajustes de iCloud. En Android, las copias de seguridad de Pilas están desactivadas.',
       ],
     },
     {
