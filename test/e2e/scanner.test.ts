@@ -11,6 +11,17 @@ it('opens Product for an EAN-13 in the camera video', async ({ openInstall }) =>
   await expect(getText(cookies.name)).toBeVisible();
 });
 
+it('shows the score after one response, while every other request is held', async ({ openInstall }) => {
+  const { delayResponses, enterBarcode, getText, apiRequests } = await openInstall();
+  const lookupPath = `/products/${cookies.barcode}`;
+  delayResponses(new RegExp(`^(?!${lookupPath}$)`));
+
+  await enterBarcode(cookies.barcode);
+
+  await expect(getText('Mediocre')).toBeVisible();
+  expect(apiRequests.filter((request) => request.url().endsWith(lookupPath))).toHaveLength(1);
+});
+
 it('acceptance check 8: denied camera', async ({ openInstall }) => {
   const { page, getButton, getText, enterBarcode } = await openInstall({ camera: 'denied' });
   await expect(page.getByRole('heading', { name: 'The camera is turned off' })).toBeVisible();

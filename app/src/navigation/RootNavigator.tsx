@@ -37,7 +37,12 @@ export function RootNavigator({ onReady }: { onReady: () => void }) {
         )}
         <Stack.Screen name="Product" component={ProductScreen} />
         <Stack.Screen name="NotFound" component={NotFoundScreen} />
-        <Stack.Screen name="Contribute" component={ContributeScreen} />
+        {/* On iOS 26 the back swipe covers the whole screen, and would compete with panning a zoomed photo. */}
+        <Stack.Screen
+          name="Contribute"
+          component={ContributeScreen}
+          options={{ fullScreenGestureEnabled: false }}
+        />
         <Stack.Screen name="Assistant" component={AssistantScreen} />
         <Stack.Screen name="Compare" component={CompareScreen} />
         <Stack.Screen name="Summary" component={SummaryScreen} />

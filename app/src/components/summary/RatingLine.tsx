@@ -10,9 +10,11 @@ import { SealDots } from './SealDots';
 export function RatingLine({ product: { scoreResult, scoreDetails } }: { product: Product }) {
   const { t } = useTranslation();
   const isScored = scoreResult.status === 'scored';
-  const note = scoreDetails.isProvisional
-    ? t('common.scoreStatus.provisional')
-    : scoreResult.seals.length === 0 && describeSealCount(t, scoreResult);
+  const notes = [
+    scoreResult.seals.length === 0 && describeSealCount(t, scoreResult),
+    scoreDetails.isProvisional && t('common.scoreStatus.provisional'),
+  ];
+  const note = notes.filter(Boolean).join(' · ');
 
   return (
     <View style={styles.line}>
@@ -20,7 +22,7 @@ export function RatingLine({ product: { scoreResult, scoreDetails } }: { product
         {describeRating(t, scoreResult)}
       </AppText>
       <SealDots seals={scoreResult.seals} />
-      {isScored && note && <AppText variant="secondary">{note}</AppText>}
+      {isScored && note !== '' && <AppText variant="secondary">{note}</AppText>}
     </View>
   );
 }

@@ -19,6 +19,8 @@ export function TextField({ label, error, hint, onFocus, onBlur, style, ...input
       <View style={[styles.frame, isFocused && styles.focusedFrame, Boolean(error) && styles.invalidFrame]}>
         <BareInput
           aria-label={label}
+          // On iOS, an input that scrolls by itself does not bring its caret above the keyboard.
+          scrollEnabled={inputProps.multiline ? false : undefined}
           {...inputProps}
           style={[inputProps.multiline && styles.multilineInput, style]}
           onFocus={(event) => {

@@ -42,8 +42,8 @@ export const common: typeof spanish = {
     proteinG: 'Protein',
     sodiumMg: 'Sodium',
   },
-  per100g: 'per 100 g',
-  per100ml: 'per 100 ml',
+  per100g: 'per 100\u00a0g',
+  per100ml: 'per 100\u00a0ml',
   rules: {
     gluten: 'Gluten',
     milk: 'Milk',

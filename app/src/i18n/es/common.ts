@@ -40,8 +40,8 @@ export const common = {
     proteinG: 'Proteína',
     sodiumMg: 'Sodio',
   },
-  per100g: 'por 100 g',
-  per100ml: 'por 100 ml',
+  per100g: 'por 100\u00a0g',
+  per100ml: 'por 100\u00a0ml',
   rules: {
     gluten: 'Gluten',
     milk: 'Leche',
