@@ -5,8 +5,18 @@ import { getDayStart } from '../services/localDays';
 
 const products = [
   buildProduct({ barcode: '9520000000011', name: 'Arepa' }),
-  buildProduct({ barcode: '9520000000028', name: 'Bocadillo', nutrients: { sugarsG: 30 } }),
-  buildProduct({ barcode: '9520000000035', name: 'Galletas', nutrients: { sugarsG: 30, sodiumMg: 900 } }),
+  buildProduct({
+    barcode: '9520000000028',
+    name: 'Bocadillo',
+    categoryId: 'bocadillo',
+    nutrients: { sugarsG: 30 },
+  }),
+  buildProduct({
+    barcode: '9520000000035',
+    name: 'Galletas',
+    categoryId: 'cookies',
+    nutrients: { sugarsG: 30, sodiumMg: 900 },
+  }),
   buildProduct({ barcode: '9520000000042', name: 'Caldo', nutrients: { sodiumMg: null } }),
 ];
 const periodStart = getDayStart(Date.now(), -29);
@@ -64,6 +74,13 @@ it('leads from a low score to the alternatives of that product', async () => {
   await pressButton('See alternatives to Galletas');
 
   expect(await screen.findByText('Better alternatives')).toBeOnTheScreen();
+});
+
+it('offers no alternatives for an uncategorized product', async () => {
+  await openSummary([{ product: { ...products[2], categoryId: null } }]);
+  await screen.findByText('Lowest scores');
+
+  expect(screen.queryByText('See alternatives')).toBeNull();
 });
 
 it('leads from a period without scans to the Scanner', async () => {

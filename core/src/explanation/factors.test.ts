@@ -24,8 +24,17 @@ describe('groupFactors', () => {
   });
 
   it('lists a factor without an input as unknown', () => {
-    const { scoreResult } = buildProduct({ ingredientsText: null, nutrients: { fiberG: null } });
-    expect(groupFactors(scoreResult).unknownKeys).toEqual(['additives', 'fiber']);
+    expect(groupFactors(scoreNutrients({ fiberG: null })).unknownKeys).toEqual(['fiber']);
+  });
+
+  it('lists additives and seals as unknown without an ingredient list or a confirmed seal', () => {
+    const { scoreResult } = buildProduct({ ingredientsText: null });
+    expect(groupFactors(scoreResult).unknownKeys).toEqual(['additives', 'seals']);
+  });
+
+  it('keeps the penalty of a confirmed seal while another is unconfirmed', () => {
+    const { penalties } = groupFactors(scoreNutrients({ sodiumMg: 400, transFatG: null }));
+    expect(listKeys(penalties)).toContain('seals');
   });
 });
 

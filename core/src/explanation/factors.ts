@@ -35,7 +35,10 @@ export function isBonusKey(key: FactorKey): boolean {
   return bonusKeys.some((bonusKey) => bonusKey === key);
 }
 
-export function groupFactors({ factors }: ScoredResult): FactorGroups {
+export function groupFactors(result: ScoredResult): FactorGroups {
+  // A seal count of 0 is unknown while any seal is unconfirmed.
+  const isSealCountUnknown = result.seals.length === 0 && result.unknownSeals.length > 0;
+  const factors = result.factors.filter(({ key }) => key !== 'seals' || !isSealCountUnknown);
   const sortedFactors = [...factors].sort((left, right) => Math.abs(right.points) - Math.abs(left.points));
   return {
     penalties: sortedFactors.filter((factor) => roundPoints(factor) < 0),

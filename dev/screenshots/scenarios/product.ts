@@ -1,3 +1,4 @@
+import { runStatementsWithoutRestart } from '../../../test/e2e/support/local-history.ts';
 import { sampleBarcodes } from '../../sample-catalog/sample-barcodes.ts';
 import type { Scenario, ScenarioInstall } from '../scenario.ts';
 
@@ -70,10 +71,32 @@ async function captureNetworkStates(install: ScenarioInstall) {
   restoreAlternatives();
   await getButton(t('common.back')).click();
 
+  const restoreDelayedAlternatives = delayResponses(/alternatives/);
+  await openProduct(install, sampleBarcodes.good);
+  await capture('alternatives-loading', {
+    prepareState: () =>
+      getText(t('product.alternatives.title')).evaluate((element) => element.scrollIntoView()),
+  });
+  restoreDelayedAlternatives();
+  await getButton(t('common.back')).click();
+
   install.goOffline();
   await openProduct(install, sampleBarcodes.filledCookies);
   await capture('snapshot');
   install.goOnline();
+}
+
+/** Applies `sql` after History has been read, and opens its first row. */
+async function captureChangedRow(install: ScenarioInstall, stateName: 'unreadable' | 'deleted', sql: string) {
+  const { t, getButton, getText } = install;
+  await install.restartApp();
+  await install.openTab('History');
+  const firstRow = getButton(/100/).first();
+  await firstRow.waitFor();
+  await runStatementsWithoutRestart(install, [[sql, []]]);
+  await firstRow.click();
+  await getText(t(`product.snapshot.${stateName}Title`)).waitFor();
+  await install.capture(`snapshot-${stateName}`);
 }
 
 export const scenario: Scenario = async ({ openInstall }) => {
@@ -93,9 +116,11 @@ export const scenario: Scenario = async ({ openInstall }) => {
   await openProduct(install, sampleBarcodes.filledCookies);
   await install.getText(install.t('product.alerts.offTitle')).waitFor();
   await install.capture('alerts-off');
+  await captureChangedRow(install, 'unreadable', "UPDATE scan_records SET product_snapshot = '{'");
 
   const freeInstall = await openInstall();
   await openProduct(freeInstall, sampleBarcodes.uncategorized);
   await freeInstall.capture('free-uncategorized', fullLength);
   await captureSheet(freeInstall, freeInstall.t('product.actions.compare'), 'compare-empty');
+  await captureChangedRow(freeInstall, 'deleted', 'DELETE FROM scan_records');
 };

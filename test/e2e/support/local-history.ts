@@ -27,14 +27,19 @@ export async function fetchCatalogProduct(apiUrl: string, barcode: string): Prom
   return productSchema.parse(await response.json());
 }
 
-/** Runs `statements` in one transaction on the app's SQLite database, and restarts the app. */
-export async function runLocalStatements(install: Install, statements: Statement[]): Promise<void> {
-  await install.page.evaluate(async (statements) => {
+/** Runs `statements` in one transaction on the app's SQLite database. The app keeps its cached queries. */
+export async function runStatementsWithoutRestart({ page }: Install, statements: Statement[]): Promise<void> {
+  await page.evaluate(async (statements) => {
     const connection = await window.openLocalDatabase();
     await connection.execAsync('BEGIN');
     for (const [sql, parameters] of statements) await connection.runAsync(sql, parameters);
     await connection.execAsync('COMMIT');
   }, statements);
+}
+
+/** Runs `statements` as `runStatementsWithoutRestart` does, and restarts the app. */
+export async function runLocalStatements(install: Install, statements: Statement[]): Promise<void> {
+  await runStatementsWithoutRestart(install, statements);
   await install.restartApp();
 }
 

@@ -7,7 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { useActiveProfile } from '../../hooks/useAlerts';
 import { useSettings } from '../../hooks/useSettings';
 import { describeScore, getRuleName } from '../../i18n/describeProduct';
-import { joinList } from '../product/joinList';
+import { joinList } from '../../i18n/joinList';
 import { AppText, Notice, Screen, ScreenHeader } from '../ui';
 import { AdditivesCard } from './AdditivesCard';
 import { BestMark } from './BestMark';

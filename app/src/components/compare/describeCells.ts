@@ -3,7 +3,7 @@ import type { ComparisonCell, Count, NutrientBasis } from '@pilas/core/compariso
 import type { NutrientKey } from '@pilas/core/nutrients';
 import type { TFunction } from 'i18next';
 import type { Formatters } from '../../i18n/formatters';
-import { describeBasis, formatNutrientAmount } from '../product/formatAmounts';
+import { describeBasis, formatNutrientAmount } from '../../i18n/formatAmounts';
 import { alertAppearances } from '../summary';
 import type { DisplayedCell } from './ComparisonRow';
 

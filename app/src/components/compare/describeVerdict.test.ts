@@ -23,7 +23,7 @@ it.each([
   [
     'a provisional winner',
     [cake, { ...arepa, ingredientsText: null }],
-    'Arepa has the best score, but it is provisional: we lack its ingredient list.',
+    'Arepa has the best score, but it is provisional: we lack a readable ingredient list.',
   ],
   [
     'a winner that has a seal itself',
@@ -59,4 +59,10 @@ it('names the tied product that triggers an alert', () => {
   const text = describeLabels([arepa, { name: 'Pandebono', ingredientsText: 'Maíz, queso.' }], milkProfile);
 
   expect(text).toContain('Pandebono · Alert: Milk.');
+});
+
+it('uses the caution tone for a tie with an alert', () => {
+  const products = [arepa, { name: 'Pandebono', ingredientsText: 'Maíz, queso.' }].map(buildProduct);
+
+  expect(describeVerdict(t, decideVerdict(products, milkProfile), products).tone).toBe('caution');
 });

@@ -3,7 +3,7 @@ import type { RankedProduct, Verdict } from '@pilas/core/comparison';
 import type { FactorKey } from '@pilas/core/scoring';
 import type { TFunction } from 'i18next';
 import { getProductName, getRuleName } from '../../i18n/describeProduct';
-import { joinList } from '../product/joinList';
+import { joinList } from '../../i18n/joinList';
 import { summarizeAlerts } from '../summary/AlertMarker';
 
 export interface VerdictText {
@@ -68,7 +68,8 @@ function describeTie(
     const alertNotes = alert ? [t('compare.verdict.notes.alert', { name, alert })] : [];
     return [...alertNotes, ...listProvisionalNotes(t, product, name)];
   });
-  return { tone: 'tie', sentence: t('compare.verdict.tie', { names, score }), notes };
+  const hasAlerts = leaders.some(({ alerts }) => alerts.length > 0);
+  return { tone: hasAlerts ? 'caution' : 'tie', sentence: t('compare.verdict.tie', { names, score }), notes };
 }
 
 /** A winner with an alert or a provisional score is never called the better choice. */

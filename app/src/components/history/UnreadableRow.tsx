@@ -1,13 +1,13 @@
 import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { useRefreshSnapshot } from '../../hooks/useSnapshot';
+import { useRefreshProduct } from '../../hooks/useRefreshProduct';
 import { getProductName } from '../../i18n/describeProduct';
 import type { HistoryEntry } from '../../storage/historyList';
 import { useTheme } from '../../theme';
 import { ProductThumbnail } from '../summary';
 import { useProductRowStyles } from '../summary/ProductRow';
-import { AppText, Icon, Touchable, useSnackbar } from '../ui';
+import { AppText, Icon, Touchable } from '../ui';
 
 interface Props extends Omit<ComponentProps<typeof Touchable>, 'children'> {
   entry: HistoryEntry;
@@ -18,26 +18,16 @@ export function UnreadableRow({ entry, style, onPress, ...touchableProps }: Prop
   const rowStyles = useProductRowStyles();
   const { colors } = useTheme();
   const { t } = useTranslation();
-  const showSnackbar = useSnackbar();
-  const { mutate: refresh, isPending } = useRefreshSnapshot();
+  const { refreshProduct, isRefreshing } = useRefreshProduct(entry.barcode);
   const name = getProductName(t, entry);
-
-  function refreshEntry() {
-    if (isPending) return;
-    refresh(entry.barcode, {
-      onSuccess(result) {
-        if (result === 'notFound') showSnackbar({ message: t('history.unreadable.notFound') });
-      },
-      onError: () => showSnackbar({ message: t('common.noConnection') }),
-    });
-  }
 
   return (
     <Touchable
       aria-label={onPress ? name : t('history.unreadable.refreshLabel', { name })}
-      aria-busy={isPending}
+      aria-busy={isRefreshing}
       {...touchableProps}
-      onPress={onPress ?? refreshEntry}
+      disabled={isRefreshing}
+      onPress={onPress ?? refreshProduct}
       style={[rowStyles.row, style]}
     >
       <ProductThumbnail product={{ imageUrl: null, categoryId: null }} />
@@ -47,13 +37,13 @@ export function UnreadableRow({ entry, style, onPress, ...touchableProps }: Prop
         </AppText>
         <AppText variant="secondary">{t('history.unreadable.message')}</AppText>
         <View style={styles.action}>
-          {isPending ? (
+          {isRefreshing ? (
             <ActivityIndicator color={colors.primary} />
           ) : (
             <Icon name="refresh" size={16} color="primary" />
           )}
           <AppText variant="label" color="primary" style={styles.actionLabel}>
-            {t('history.unreadable.refresh')}
+            {t('product.snapshot.refresh')}
           </AppText>
         </View>
       </View>

@@ -3,7 +3,7 @@ import type { ScoringRules } from '@pilas/core/scoring';
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useLocale';
 import { riskColors } from '../product/AdditiveRiskBadge';
-import { formatPoints } from '../product/formatAmounts';
+import { formatPoints } from '../../i18n/formatAmounts';
 import { AppText } from '../ui';
 import { DefinitionList } from './DefinitionList';
 

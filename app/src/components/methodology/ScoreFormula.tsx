@@ -4,7 +4,7 @@ import { sealTypes, type FactorKey, type ScoringRules } from '@pilas/core/scorin
 import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useLocale';
 import { factorIcons } from '../product/FactorRow';
-import { formatNutrientAmount, formatPoints } from '../product/formatAmounts';
+import { formatNutrientAmount, formatPoints } from '../../i18n/formatAmounts';
 import { AppText, Icon } from '../ui';
 import { DefinitionList, type Definition } from './DefinitionList';
 

@@ -41,6 +41,7 @@ export function FrequentSealsCard({ sealCounts, productCount }: Props) {
           </View>
         );
       })}
+      <AppText variant="secondary">{t('history.summary.sealsNote')}</AppText>
     </Card>
   );
 }

@@ -6,6 +6,7 @@ import { useRootNavigation } from '../../navigation/routes';
 import { ProductRow } from '../summary';
 import { AppText, Card, Divider, Icon, Touchable } from '../ui';
 
+/** An uncategorized product has no alternatives, so its row has no link to them. */
 export function LowestScoredRow({ product }: { product: Product }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
@@ -18,18 +19,24 @@ export function LowestScoredRow({ product }: { product: Product }) {
         onPress={() => navigation.navigate('Product', productParams)}
         style={styles.product}
       />
-      <Divider />
-      <Touchable
-        aria-label={t('history.summary.alternativesLabel', { name: getProductName(t, product) })}
-        onPress={() => navigation.navigate('Product', { ...productParams, initialSection: 'alternatives' })}
-        style={styles.link}
-      >
-        <Icon name="swap-horizontal" size={18} color="primary" />
-        <AppText variant="label" color="primary" maxFontSizeMultiplier={1.5} style={styles.linkLabel}>
-          {t('history.summary.alternatives')}
-        </AppText>
-        <Icon name="chevron-forward" size={16} color="textSecondary" />
-      </Touchable>
+      {product.categoryId !== null && (
+        <>
+          <Divider />
+          <Touchable
+            aria-label={t('history.summary.alternativesLabel', { name: getProductName(t, product) })}
+            onPress={() =>
+              navigation.navigate('Product', { ...productParams, initialSection: 'alternatives' })
+            }
+            style={styles.link}
+          >
+            <Icon name="swap-horizontal" size={18} color="primary" />
+            <AppText variant="label" color="primary" maxFontSizeMultiplier={1.5} style={styles.linkLabel}>
+              {t('history.summary.alternatives')}
+            </AppText>
+            <Icon name="chevron-forward" size={16} color="textSecondary" />
+          </Touchable>
+        </>
+      )}
     </Card>
   );
 }

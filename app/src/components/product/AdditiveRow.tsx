@@ -1,15 +1,17 @@
 import type { ListedAdditive } from '@pilas/core/explanation';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLanguage } from '../../hooks/useLocale';
 import { AppText, Icon, Touchable } from '../ui';
 import { AdditiveRiskBadge } from './AdditiveRiskBadge';
 import { describeAdditive } from './describeAdditive';
-import { useProductLayout } from './useProductLayout';
+
+/** In points at a font scale of 1. The badge moves below a subtitle that would be narrower. */
+const minSubtitleWidth = 100;
 
 export function AdditiveRow({ additive, onPress }: { additive: ListedAdditive; onPress: () => void }) {
   const { t } = useTranslation();
-  const { hasLargeText } = useProductLayout();
+  const { fontScale } = useWindowDimensions();
   const { name, subtitle } = describeAdditive(t, useLanguage(), additive);
 
   return (
@@ -19,11 +21,13 @@ export function AdditiveRow({ additive, onPress }: { additive: ListedAdditive; o
       style={styles.row}
     >
       <View style={styles.content}>
-        <View style={hasLargeText ? styles.text : styles.textBesideBadge}>
-          <AppText variant="label">{name}</AppText>
-          <AppText variant="secondary">{subtitle}</AppText>
+        <AppText variant="label">{name}</AppText>
+        <View style={styles.details}>
+          <AppText variant="secondary" style={[styles.subtitle, { flexBasis: minSubtitleWidth * fontScale }]}>
+            {subtitle}
+          </AppText>
+          <AdditiveRiskBadge risk={additive.risk} />
         </View>
-        <AdditiveRiskBadge risk={additive.risk} />
       </View>
       <Icon name="chevron-forward" size={18} color="textSecondary" />
     </Touchable>
@@ -32,15 +36,7 @@ export function AdditiveRow({ additive, onPress }: { additive: ListedAdditive; o
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  // The badge moves below a name that leaves no room for it.
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: 6,
-  },
-  text: { flexShrink: 1 },
-  textBesideBadge: { maxWidth: '60%' },
+  content: { flex: 1 },
+  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
+  subtitle: { flexGrow: 1, flexShrink: 1 },
 });

@@ -17,7 +17,12 @@ export function AlertBanner({ alerts, isLiquid }: { alerts: Alert[]; isLiquid: b
   const accentColor = colors[alertAppearances[entries[0].status].color];
   const tint = { borderColor: accentColor, backgroundColor: applyOpacity(accentColor, tintOpacity) };
   return (
-    <View accessible role="alert" style={[styles.banner, tint]}>
+    <View
+      accessible
+      role="alert"
+      aria-label={entries.map(({ title, evidence }) => `${title}. ${evidence}`).join(' ')}
+      style={[styles.banner, tint]}
+    >
       {entries.map(({ key, status, title, evidence }) => {
         const { icon, color } = alertAppearances[status];
         return (

@@ -9,7 +9,7 @@ import { useRootNavigation } from '../../navigation/routes';
 import { defineStyles, radii } from '../../theme';
 import { AlertMarker, ProductThumbnail, RatingLine, ScoreDial, summarizeAlerts } from '../summary';
 import { AppText, Touchable } from '../ui';
-import { useProductLayout } from './useProductLayout';
+import { useProductLayout } from '../../hooks/useProductLayout';
 
 export const alternativeCardWidth = 160;
 

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormatters } from '../../hooks/useLocale';
 import { AppText, ListRow, SegmentedPicker, Sheet } from '../ui';
 import { FactorCards } from './FactorCards';
-import { describeBasis, formatQuantity } from './formatAmounts';
+import { describeBasis, formatQuantity } from '../../i18n/formatAmounts';
 import { NutritionTable } from './NutritionTable';
 
 /** The portion switch with the score's factors, or with the known nutrients when there is no score. */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useRootNavigation } from '../../navigation/routes';
 import { SceneArt } from '../illustrations/SceneArt';
 import { AppText, Button, Card } from '../ui';
-import { useProductLayout } from './useProductLayout';
+import { useProductLayout } from '../../hooks/useProductLayout';
 
 export function CompleteProductCard({ product: { barcode, scoreResult } }: { product: Product }) {
   const { t } = useTranslation();

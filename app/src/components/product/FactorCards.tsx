@@ -32,17 +32,19 @@ export function FactorCards({ product, result, portion }: Props) {
   const unknownRows = unknownKeys.map((key) => (
     <FactorRow key={key} factorKey={key} description={t('common.unknown')} />
   ));
+  const note = describePortion(t, formatters, portion);
   const groups = [
-    { title: t('product.breakdown.penalties'), rows: penalties.map(renderFactor) },
-    { title: t('product.breakdown.bonuses'), rows: bonuses.map(renderFactor) },
-    { title: t('product.breakdown.neutral'), rows: [...neutral.map(renderFactor), ...unknownRows] },
+    { title: t('product.breakdown.penalties'), note, rows: penalties.map(renderFactor) },
+    { title: t('product.breakdown.bonuses'), note, rows: bonuses.map(renderFactor) },
+    { title: t('product.breakdown.neutral'), note, rows: neutral.map(renderFactor) },
+    { title: t('product.breakdown.unknown'), rows: unknownRows },
   ];
 
   return groups
     .filter(({ rows }) => rows.length > 0)
-    .map(({ title, rows }) => (
-      <Card key={title}>
-        <SectionHeading title={title} note={describePortion(t, formatters, portion)} />
+    .map(({ rows, ...heading }) => (
+      <Card key={heading.title}>
+        <SectionHeading {...heading} />
         {rows}
       </Card>
     ));

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useLocale';
 import type { TextColor } from '../../theme';
 import { AppText, Divider, Icon, type IconName } from '../ui';
-import { formatPoints } from './formatAmounts';
+import { formatPoints } from '../../i18n/formatAmounts';
 import { LevelBar } from './LevelBar';
-import { useProductLayout } from './useProductLayout';
+import { useProductLayout } from '../../hooks/useProductLayout';
 
 interface Props {
   factorKey: FactorKey;
@@ -69,7 +69,7 @@ export function FactorRow({ factorKey, factor, amount, description }: Props) {
             )}
           </View>
           <AppText variant="secondary">{description}</AppText>
-          {factor && <LevelBar level={factor.level} isBonus={isBonusKey(factorKey)} />}
+          {factor && points !== 0 && <LevelBar level={factor.level} isBonus={isBonusKey(factorKey)} />}
         </View>
       </View>
     </>

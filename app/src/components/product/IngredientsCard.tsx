@@ -18,15 +18,15 @@ export function IngredientsCard({ product, onOpenAdditive }: Props) {
   return (
     <Card>
       <SectionHeading title={t('product.ingredients.title')} />
-      {ingredientsText ? (
-        <IngredientText text={ingredientsText} onOpenAdditive={onOpenAdditive} />
-      ) : (
-        <AppText color="textSecondary">{t('product.ingredients.missing')}</AppText>
-      )}
       {Boolean(ingredientsText) && scoreDetails.isProvisional && (
         <AppText variant="secondary" color="highlight">
           {t('product.ingredients.unrecognized')}
         </AppText>
+      )}
+      {ingredientsText ? (
+        <IngredientText text={ingredientsText} onOpenAdditive={onOpenAdditive} />
+      ) : (
+        <AppText color="textSecondary">{t('product.ingredients.missing')}</AppText>
       )}
       {allergenTags.length + traceTags.length > 0 && (
         <>

@@ -6,7 +6,7 @@ import { useFormatters } from '../../hooks/useLocale';
 import { defineStyles } from '../../theme';
 import { AppText, Card } from '../ui';
 import { describeEquivalent, describePortion } from './describeNutrient';
-import { formatPortionAmount } from './formatAmounts';
+import { formatPortionAmount } from '../../i18n/formatAmounts';
 import { SectionHeading } from './SectionHeading';
 
 interface Props {

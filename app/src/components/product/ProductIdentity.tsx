@@ -1,17 +1,17 @@
 import type { Product } from '@pilas/core/api';
+import { isUnmoderated } from '@pilas/core/contribution';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getProductName } from '../../i18n/describeProduct';
 import { ProductThumbnail } from '../summary';
 import { AppText, Badge } from '../ui';
-import { useProductLayout } from './useProductLayout';
+import { useProductLayout } from '../../hooks/useProductLayout';
 
 export function ProductIdentity({ product }: { product: Product }) {
   const { t } = useTranslation();
   const { isCompact, hasLargeText } = useProductLayout();
   const name = getProductName(t, product);
   const subtitle = [product.brand, product.quantity].filter(Boolean).join(' · ');
-  const isUnderReview = product.source === 'community' && product.moderatedAt === null;
 
   return (
     <>
@@ -32,7 +32,7 @@ export function ProductIdentity({ product }: { product: Product }) {
           )}
         </View>
       </View>
-      {isUnderReview && (
+      {isUnmoderated(product) && (
         <View style={styles.row}>
           <Badge icon="people-outline" color="highlight" label={t('product.communityBadge')} />
         </View>

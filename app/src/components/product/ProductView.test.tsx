@@ -60,6 +60,14 @@ describe('actions', () => {
     expect(screen.getByRole('button', { name: 'Complete this product' })).toBeOnTheScreen();
   });
 
+  it('leads a subscriber without a profile to Profile & Alerts', async () => {
+    await openProduct(product, { isSubscriber: true });
+
+    await pressButton(/Set up your alerts/);
+
+    expect(await screen.findByRole('heading', { name: 'Profile & Alerts' })).toBeOnTheScreen();
+  });
+
   it('credits Open Food Facts', async () => {
     await openProduct(buildProduct({ attribution: 'openFoodFacts' }));
 

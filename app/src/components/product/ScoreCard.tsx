@@ -9,7 +9,7 @@ import { AppText, Badge, Card, Divider, Icon, Touchable } from '../ui';
 import { AnimatedScoreDial } from './AnimatedScoreDial';
 import { describeMainReasons } from './describeScoreCard';
 import { ProductIdentity } from './ProductIdentity';
-import { useProductLayout } from './useProductLayout';
+import { useProductLayout } from '../../hooks/useProductLayout';
 
 interface Props {
   product: Product;

@@ -2,7 +2,7 @@ import type { Product } from '@pilas/core/api';
 import { sealTypes } from '@pilas/core/scoring';
 import { useTranslation } from 'react-i18next';
 import { AppText, Notice, Sheet } from '../ui';
-import { describeBasis } from './formatAmounts';
+import { describeBasis } from '../../i18n/formatAmounts';
 import { MethodologyButton } from './MethodologyButton';
 import { SealExplanation } from './SealExplanation';
 

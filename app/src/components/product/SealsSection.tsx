@@ -1,11 +1,12 @@
 import type { Product } from '@pilas/core/api';
+import { ratingMinScores } from '@pilas/core/scoring';
 import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme';
 import { AppText, TextButton, Touchable } from '../ui';
-import { joinList } from './joinList';
+import { joinList } from '../../i18n/joinList';
 import { SealGraphic } from './SealGraphic';
 import { SealSheet } from './SealSheet';
 import { SectionHeading } from './SectionHeading';
@@ -30,12 +31,26 @@ function describeMissingSeals(t: TFunction, { scoreResult, scoreDetails }: Produ
   return scoreResult.seals.length === 0 ? t('product.seals.none') : null;
 }
 
+/** The formula can rate a product with seals "good" or "excellent". */
+function hasSealsDespiteRating({ scoreResult }: Product): boolean {
+  return (
+    scoreResult.status === 'scored' &&
+    scoreResult.score >= ratingMinScores.good &&
+    scoreResult.seals.length > 0
+  );
+}
+
 export function SealsSection({ product }: { product: Product }) {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = () => setIsSheetOpen(true);
   const { seals } = product.scoreResult;
-  const note = describeMissingSeals(t, product);
+  const note = [
+    hasSealsDespiteRating(product) && t('product.seals.despiteRating'),
+    describeMissingSeals(t, product),
+  ]
+    .filter(Boolean)
+    .join(' ');
 
   const rowWidth = useWindowDimensions().width - 2 * spacing.screen;
   const sealSize = computeSealSize(rowWidth, seals.length);
@@ -49,14 +64,14 @@ export function SealsSection({ product }: { product: Product }) {
         <Touchable
           aria-label={seals.map((seal) => t(`common.seals.${seal}`)).join(', ')}
           onPress={openSheet}
-          style={[styles.seals, note !== null && styles.sealsAboveNote]}
+          style={[styles.seals, note !== '' && styles.sealsAboveNote]}
         >
           {seals.map((seal) => (
             <SealGraphic key={seal} seal={seal} size={sealSize} />
           ))}
         </Touchable>
       )}
-      {note && <AppText variant="secondary">{note}</AppText>}
+      {note !== '' && <AppText variant="secondary">{note}</AppText>}
       <SealSheet product={product} isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
     </View>
   );

@@ -2,8 +2,8 @@ import type { Alert, AlertEvidence } from '@pilas/core/alerts';
 import type { TFunction } from 'i18next';
 import { getRuleName } from '../../i18n/describeProduct';
 import type { Formatters } from '../../i18n/formatters';
-import { describeBasis, formatNutrientAmount } from './formatAmounts';
-import { joinList } from './joinList';
+import { describeBasis, formatNutrientAmount } from '../../i18n/formatAmounts';
+import { joinList } from '../../i18n/joinList';
 
 /** An alert that has something to report. */
 export type ReportedAlert = Exclude<Alert, { status: 'noMatch' }>;

@@ -6,8 +6,8 @@ import type { Factor } from '@pilas/core/scoring';
 import type { TFunction } from 'i18next';
 import type { Formatters } from '../../i18n/formatters';
 import { describeEquivalent } from './describeNutrient';
-import { formatPortionAmount } from './formatAmounts';
-import { joinList } from './joinList';
+import { formatPortionAmount } from '../../i18n/formatAmounts';
+import { joinList } from '../../i18n/joinList';
 
 const factorNutrients = {
   sugars: 'sugarsG',
@@ -28,7 +28,7 @@ export function describeFactor(
   const { key, value } = factor;
   if (key === 'additives') return { amount: String(value), description: describeAdditives(t, product) };
   if (key === 'seals') {
-    return { amount: String(value), description: describeSeals(t, formatters, product, factor) };
+    return { amount: String(value), description: describeSeals(t, formatters, factor) };
   }
 
   const nutrient = factorNutrients[key];
@@ -51,14 +51,9 @@ function describeLevel(t: TFunction, { scoreResult }: Product, { key, value, lev
   return t(`product.breakdown.penaltyLevels.${band}`);
 }
 
-function describeSeals(
-  t: TFunction,
-  { formatNumber }: Formatters,
-  { scoreResult }: Product,
-  { value, points }: Factor,
-): string {
-  if (value > 0) return t('product.breakdown.pointsPerSeal', { points: formatNumber(-points / value) });
-  return t(scoreResult.unknownSeals.length > 0 ? 'common.noKnownSeals' : 'product.breakdown.zeroAmount');
+function describeSeals(t: TFunction, { formatNumber }: Formatters, { value, points }: Factor): string {
+  if (value === 0) return t('product.breakdown.zeroAmount');
+  return t('product.breakdown.pointsPerSeal', { points: formatNumber(-points / value) });
 }
 
 function describeAdditives(t: TFunction, { additiveCodes }: Product): string {

@@ -2,7 +2,7 @@ import type { NutrientKey } from '@pilas/core/nutrients';
 import { computeDailySodiumPercent, convertSugarsToTeaspoons, type Portion } from '@pilas/core/portions';
 import type { TFunction } from 'i18next';
 import type { Formatters } from '../../i18n/formatters';
-import { formatQuantity } from './formatAmounts';
+import { formatQuantity } from '../../i18n/formatAmounts';
 
 export function describePortion(t: TFunction, formatters: Formatters, portion: Portion): string {
   return t('product.portions.basis', { amount: formatQuantity(formatters, portion) });

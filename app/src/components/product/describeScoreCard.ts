@@ -2,7 +2,7 @@ import type { Product } from '@pilas/core/api';
 import { findMainReasons } from '@pilas/core/explanation';
 import type { TFunction } from 'i18next';
 import { describeScore, getProductName } from '../../i18n/describeProduct';
-import { joinList } from './joinList';
+import { joinList } from '../../i18n/joinList';
 
 /** One sentence with the main reasons for the score, or with the reason that there is none. */
 export function describeMainReasons(t: TFunction, { scoreResult, scoreDetails }: Product): string {
@@ -13,6 +13,7 @@ export function describeMainReasons(t: TFunction, { scoreResult, scoreDetails }:
   }
 
   const reasons = findMainReasons(scoreResult);
+  if (scoreDetails.isProvisional && reasons?.kind !== 'penalties') return t('product.reasons.provisional');
   if (!reasons) return t('product.reasons.none');
   const factors = reasons.keys.map((key) => t(`product.reasons.factors.${key}`));
   return t(`product.reasons.${reasons.kind}`, { factors: joinList(t, factors) });

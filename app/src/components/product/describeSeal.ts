@@ -3,7 +3,7 @@ import { kcalPerGram, removeFloatError } from '@pilas/core/nutrients';
 import type { SealComparison, SealType } from '@pilas/core/scoring';
 import type { TFunction } from 'i18next';
 import type { Formatters } from '../../i18n/formatters';
-import { describeBasis, formatNutrientAmount } from './formatAmounts';
+import { describeBasis, formatNutrientAmount } from '../../i18n/formatAmounts';
 
 export function getSealStatus({ scoreResult }: Product, seal: SealType) {
   if (scoreResult.seals.includes(seal)) return 'applies';

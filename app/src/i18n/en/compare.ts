@@ -25,7 +25,7 @@ export const compare: typeof spanish = {
     titles: { winner: 'Result', caution: 'Watch out', tie: 'A tie', undecided: 'No winner' },
     byReasons: '{{name}} is the better choice, with {{reasons}}.',
     byScore: '{{name}} is the better choice, with the highest score: {{score}} out of 100.',
-    provisional: '{{name}} has the best score, but it is provisional: we lack its ingredient list.',
+    provisional: '{{name}} has the best score, but it is provisional: we lack a readable ingredient list.',
     contains: '{{name}} has the best score, but it triggers your alert for {{rules}}.',
     traces: '{{name}} has the best score, but possible traces trigger your alert for {{rules}}.',
     cannotVerify: '{{name}} has the best score, but we could not verify your alert for {{rules}}.',

@@ -37,9 +37,7 @@ export const history: typeof spanish = {
   },
   unreadable: {
     message: 'We could not read the saved copy',
-    refresh: 'Refresh',
     refreshLabel: 'Refresh {{name}}',
-    notFound: 'This product is no longer in the catalog',
   },
   selection: {
     title: 'Select products',
@@ -57,6 +55,7 @@ export const history: typeof spanish = {
     sealsTitle: 'Most frequent seals',
     sealShare: '{{count}} of {{total}}',
     noSeals: 'We found no seals on these products.',
+    sealsNote: 'Products with incomplete data may have seals that we did not count.',
     lowestTitle: 'Lowest scores',
     alternatives: 'See alternatives',
     alternativesLabel: 'See alternatives to {{name}}',

@@ -18,6 +18,7 @@ export const product: typeof spanish = {
     penalties: 'It loses points mostly for {{factors}}.',
     bonuses: 'It earns points for {{factors}}.',
     none: 'Nothing costs it many points.',
+    provisional: 'It could drop: we do not know all its additives and sweeteners.',
     missing: 'To score it we still need: {{nutrients}}.',
     factors: {
       sugars: 'sugar',
@@ -69,6 +70,7 @@ export const product: typeof spanish = {
     why: 'Why?',
     none: 'Going by its label, no seal applies.',
     unconfirmed: 'Not enough data to confirm: {{seals}}.',
+    despiteRating: 'A good score does not cancel a seal: keep it in mind.',
     names: {
       sodium: 'sodium',
       sugars: 'sugars',
@@ -121,6 +123,7 @@ export const product: typeof spanish = {
     penalties: 'Penalties',
     bonuses: 'Bonuses',
     neutral: 'No points',
+    unknown: 'What we do not know',
     nutritionTable: 'Nutrition table',
     factors: {
       sugars: 'Sugars',
@@ -150,6 +153,7 @@ export const product: typeof spanish = {
     unknown: 'Without a readable ingredient list we do not know which additives it has.',
     partial: 'It may have more: we lack a readable ingredient list.',
     unlisted: 'Additive {{code}}',
+    showAll: 'Show all {{count}} additives',
     risks: {
       high: 'High',
       moderate: 'Moderate',
@@ -183,7 +187,7 @@ export const product: typeof spanish = {
     none: 'We found nothing clearly better in its category.',
     noneForProfile: 'Some options score higher, but they trigger your alerts or we could not verify them.',
     uncategorized: 'We do not know its category yet, so we cannot suggest a substitute.',
-    filtered: 'We left out those that trigger your alerts.',
+    filtered: 'We left out those that trigger your alerts or that we could not verify.',
     lessNutrient: {
       sugars: '{{percent}}% less sugar',
       saturatedFat: '{{percent}}% less saturated fat',
@@ -200,7 +204,7 @@ export const product: typeof spanish = {
     incompleteMessage: 'With three photos we can score it, for you and for everyone. It is free.',
     provisionalTitle: 'The score is provisional',
     provisionalMessage:
-      'Without its ingredients we do not know its additives or sweeteners, so the score may change.',
+      'Without a readable ingredient list we do not know its additives or sweeteners, and the score may drop.',
     notRatedTitle: 'Its ingredients are missing',
     notRatedMessage: 'With three photos we can show its allergens and additives. It is free.',
     action: 'Complete this product',

@@ -12,7 +12,7 @@ export const compare = {
     contains: 'Alerta',
     traces: 'Trazas',
     cannotVerify: 'Sin verificar',
-    noMatch: 'No coincide',
+    noMatch: 'Sin alerta',
   },
   alertsNote: 'Las recetas cambian: revisa siempre el empaque.',
   alertsOff: 'Sin suscripción, esta comparación no tiene en cuenta tu perfil.',
@@ -24,7 +24,8 @@ export const compare = {
     titles: { winner: 'Resultado', caution: 'Pilas con esto', tie: 'Empate', undecided: 'Sin ganador' },
     byReasons: 'La mejor opción es {{name}}, por tener {{reasons}}.',
     byScore: 'La mejor opción es {{name}}, con el puntaje más alto: {{score}} de 100.',
-    provisional: 'El mejor puntaje es de {{name}}, pero es provisional: nos falta su lista de ingredientes.',
+    provisional:
+      'El mejor puntaje es de {{name}}, pero es provisional: nos falta una lista de ingredientes legible.',
     contains: 'El mejor puntaje es de {{name}}, pero activa tu alerta de {{rules}}.',
     traces: 'El mejor puntaje es de {{name}}, pero sus posibles trazas activan tu alerta de {{rules}}.',
     cannotVerify: 'El mejor puntaje es de {{name}}, pero no pudimos verificar tu alerta de {{rules}}.',

@@ -35,9 +35,7 @@ export const history = {
   },
   unreadable: {
     message: 'No pudimos leer lo guardado',
-    refresh: 'Actualizar',
     refreshLabel: 'Actualizar {{name}}',
-    notFound: 'Este producto ya no está en el catálogo',
   },
   selection: {
     title: 'Elige productos',
@@ -55,6 +53,7 @@ export const history = {
     sealsTitle: 'Sellos más frecuentes',
     sealShare: '{{count}} de {{total}}',
     noSeals: 'No encontramos sellos en estos productos.',
+    sealsNote: 'Los productos con datos incompletos pueden tener sellos que no contamos.',
     lowestTitle: 'Los de menor puntaje',
     alternatives: 'Ver alternativas',
     alternativesLabel: 'Ver alternativas a {{name}}',

@@ -16,6 +16,7 @@ export const product = {
     penalties: 'Pierde puntos sobre todo por {{factors}}.',
     bonuses: 'Gana puntos por {{factors}}.',
     none: 'Nada le resta muchos puntos.',
+    provisional: 'Podría bajar: no conocemos todos sus aditivos ni edulcorantes.',
     missing: 'Para calificarlo nos falta saber: {{nutrients}}.',
     factors: {
       sugars: 'el azúcar',
@@ -66,6 +67,7 @@ export const product = {
     why: '¿Por qué?',
     none: 'Según su etiqueta, no le corresponde ningún sello.',
     unconfirmed: 'Faltan datos para confirmar: {{seals}}.',
+    despiteRating: 'Un buen puntaje no anula los sellos: tenlos en cuenta.',
     names: {
       sodium: 'sodio',
       sugars: 'azúcares',
@@ -107,7 +109,7 @@ export const product = {
   portions: {
     label: 'Cantidad',
     serving: 'Porción',
-    package: 'Paquete',
+    package: 'Empaque',
     basis: 'por {{amount}}',
     unchanged: 'El puntaje y los sellos no cambian: se calculan {{basis}}.',
     prepared: 'Los valores son del producto ya preparado, como indica el empaque.',
@@ -119,6 +121,7 @@ export const product = {
     penalties: 'Le resta',
     bonuses: 'Le suma',
     neutral: 'Ni suma ni resta',
+    unknown: 'Lo que no sabemos',
     nutritionTable: 'Tabla nutricional',
     factors: {
       sugars: 'Azúcares',
@@ -129,7 +132,12 @@ export const product = {
       fiber: 'Fibra',
       protein: 'Proteína',
     },
-    penaltyLevels: { low: 'Nivel bajo', moderate: 'Nivel medio', high: 'Nivel alto', veryHigh: 'Muy alto' },
+    penaltyLevels: {
+      low: 'Nivel bajo',
+      moderate: 'Nivel medio',
+      high: 'Nivel alto',
+      veryHigh: 'Nivel muy alto',
+    },
     bonusLevels: { low: 'Poca', moderate: 'Un poco', high: 'Buena cantidad', veryHigh: 'Muy buena cantidad' },
     zeroAmount: 'No tiene',
     highForEnergy: 'Alto para sus calorías',
@@ -148,6 +156,7 @@ export const product = {
     unknown: 'Sin una lista de ingredientes legible no sabemos qué aditivos tiene.',
     partial: 'Puede tener más: nos falta una lista de ingredientes legible.',
     unlisted: 'Aditivo {{code}}',
+    showAll: 'Ver los {{count}} aditivos',
     risks: {
       high: 'Alto',
       moderate: 'Moderado',
@@ -180,7 +189,7 @@ export const product = {
     none: 'No encontramos uno claramente mejor en su categoría.',
     noneForProfile: 'Hay opciones con mejor puntaje, pero activan tus alertas o no pudimos verificarlas.',
     uncategorized: 'Aún no sabemos su categoría, así que no podemos sugerirte un reemplazo.',
-    filtered: 'Dejamos por fuera las que activan tus alertas.',
+    filtered: 'Dejamos por fuera las que activan tus alertas o no pudimos verificar.',
     lessNutrient: {
       sugars: '{{percent}}\u00a0% menos azúcar',
       saturatedFat: '{{percent}}\u00a0% menos grasa saturada',
@@ -197,7 +206,7 @@ export const product = {
     incompleteMessage: 'Con tres fotos podemos calificarlo, para ti y para todos. Es gratis.',
     provisionalTitle: 'El puntaje es provisional',
     provisionalMessage:
-      'Sin sus ingredientes no conocemos los aditivos ni los edulcorantes, y el puntaje puede cambiar.',
+      'Sin una lista de ingredientes legible no conocemos sus aditivos ni edulcorantes, y el puntaje puede bajar.',
     notRatedTitle: 'Faltan sus ingredientes',
     notRatedMessage: 'Con tres fotos podemos mostrar sus alérgenos y aditivos. Es gratis.',
     action: 'Completar este producto',

@@ -1,7 +1,7 @@
 import type { NutrientKey } from '@pilas/core/nutrients';
 import type { Quantity } from '@pilas/core/quantity';
 import type { TFunction } from 'i18next';
-import type { Formatters } from '../../i18n/formatters';
+import type { Formatters } from './formatters';
 
 const nonGramUnits: Partial<Record<NutrientKey, string>> = { energyKcal: 'kcal', sodiumMg: 'mg' };
 
