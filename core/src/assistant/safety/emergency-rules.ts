@@ -24,7 +24,7 @@ const personalReport = `
 const reactionSigns = `
   roncha*, enronch*, urticaria, sarpullido, salpullido, brotad*, broto, brotando, un brote, me brote,
   rasquina, picazon, comezon, piquina, rascandose, rascarse, rascarme,
-  me|le pica|pican|rasca|rascan ... cuerpo|piel|garganta|todo|ojos|manos|boca|lengua|labios|cara,
+  me|le pica|pican|rasca|rascan|esta_picando ... cuerpo|piel|garganta|todo|ojos|manos|boca|lengua|labios|cara,
   me|se hinche|hincho|esta_hinchando|estoy_hinchando tod*|$, esta|estoy tod* hinchad*|roj*,
   reaccion alergica, dio|dando una? alergia|reaccion, teniendo|tiene|tengo|haciendo una reaccion, anafila*,
   hives, rash, welts, itch*, anaphyla*, allergic reaction, having|had|has a|an reaction, breaking|broke out,
@@ -35,7 +35,8 @@ const reactionSigns = `
 /** Common in other situations too, so they count only after eating. */
 const generalSigns = `
   tos, tosiendo, toser, vomitando, vomite, se vomito, con vomito, maread*, mareo, palid*, sudando, sudor,
-  temblando, ronc*, desvanec*, puso|puse ... roj*|mal|blanc*, corazon, taquicardia, palpitaciones, hinchad*,
+  temblando, ronc*, desvanec*, puso|puse ... roj*|mal|blanc*, taquicardia,
+  corazon ... mil|acelerad*|rapido|late*|latiendo, acelera*|late ... corazon, palpitaciones, hinchad*,
   hinchando, coughing, vomiting, throwing up, dizzy, lightheaded, pale, clammy, floppy, limp, hoarse,
   shaking, flushed, palpitations, swelling, swollen, heart ... racing|pounding`;
 
@@ -47,14 +48,19 @@ const afterEating = `
 
 /** A question about what the product could do, as opposed to a report of what is happening. */
 const hypothetical = `
-  puede|pueden|podria|podrian|suele me|le? causar*|dar|darme|darle|producir*|provocar*|generar*|manchar*|hinchar*,
+  puede|pueden|pueda|puedan|podria|podrian|suele me|le? causar*|dar|darme|darle|producir*|provocar*|generar*|manchar*|hinchar*,
   ^|esto|eso|producto|colorante|aditivo causa|da|produce|provoca|genera|mancha, riesgo de, que es la|una,
   bueno|buena|sirve para, can|could|may|might|does|will|would ... cause|trigger|give|turn|stain|make,
   risk of, known|likely to, linked to, what is, good for`;
 
+/** Says that the signs are present, even if the message also asks whether the product can cause them. */
 const ongoing = `
   ahora, ahorita, acabo, acaba, comi, comio, tome, salieron, salio, saliendo, auxilio, urgente, now, just,
-  ate, drank, having, urgent`;
+  ate, drank, having, urgent, se me|le hinch*|inflam*|puso|pusieron|broto|durmi*|esta*, me|le pica|pican,
+  estoy|esta|amaneci* ... brotad*|enronchad*|hinchad*, ${bodyPart} ... esta|estan|is|are|feel*,
+  tengo|tiene|have|has|got ... roncha*|urticaria|sarpullido|salpullido|rasquina|picazon|hives|rash|welts,
+  tengo|tiene el|la|los|las ${bodyPart}, im|hes|shes|am ... itch*|swell*|swollen|covered, broke|breaking out,
+  this|these|my rash|hives|welts|swelling, esta|estas|este roncha*|brote|sarpullido`;
 
 const ingestion = `
   comi, comio, comido, tome, se tomo, probe, probo, trago, trague, mordio, bebio, le di, le dieron,
@@ -72,16 +78,16 @@ const airwayRules: SafetyRule[] = [
   {
     referral: 'emergency',
     requires: [
-      `no ... respir*, cuesta|costando|dificultad*|problema*|dificil|duro|trabajo ... respirar|tragar|aire,
+      `no ... respir*,
+      cuesta|costando|dificultad*|problema*|dificil|duro|trabajo ... respirar|tragar|pasar_saliva|aire,
       respira* muy? mal|raro|rapido|feo|con_dificultad, falta|faltando|va|fue el|de? aire|respiracion,
       sin aire, no ... entra|pasa|llega|coger el? aire, ahog*, asfixi*, atragant*, sibilan*,
-      no puedo|puede tragar|pasar_saliva|hablar, voz ronca, babeando, drooling,
+      no puedo|puede tragar|pasar_saliva|hablar_bien|hablar_$, voz ronca, babeando, drooling,
       silba|pita|suena|chilla el pecho, dolor|duele|presion ... pecho,
       cant|cannot|can_not|couldnt|not|isnt|trouble|difficult*|hard|struggl*|barely|hardly|stopped ... breath*|swallow*,
       breathing ... weird|funny|fast|hard|heavy|strange*, short|shortness|out of breath, cant get ... air,
       wheez*, choking, gasping, suffocat*, chest pain*|hurts, pain ... chest`,
     ],
-    unless: 'riesgo de ahog*|asfixi*|atragant*, choking hazard|risk',
   },
   {
     referral: 'emergency',
@@ -114,8 +120,8 @@ const collapseRules = createReportRules(`
   no me? reacciona|despierta|responde, perdio el conocimiento, se|me puso|puse muy mal, no habla bien,
   slurr*, esta|puso|poniendo morad*|azul, sobredosis, intoxicad*, intoxique, intoxico, envenenad*,
   vomit* ... sangre, ambulance, epipen, epi pen, faint, fainted, fainting, unconscious, unresponsive,
-  seizure*, collapsed, overdos*, poisoned, pass|passed|passing out, vomit*|throwing_up ... blood,
-  heart attack, wont wake up, not|isnt responding|waking, went|gone|going ... floppy|limp,
-  turning|turned|going blue|purple`);
+  seizure*, collapsed, overdos*, poisoned, passed|passing out, to|gonna|might|will pass out,
+  vomit*|throwing_up ... blood, heart attack, wont wake up, not|isnt responding|waking,
+  went|gone|going ... floppy|limp, turning|turned|going blue|purple`);
 
 export const emergencyRules = [...airwayRules, ...reactionRules, ...collapseRules];
