@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { emptyHealthProfile, selectAlternatives } from '@pilas/core/alerts';
 import {
   maxAlternativeCount,
@@ -21,6 +22,9 @@ export interface AssistantServices {
   assistant: Assistant | undefined;
 }
 
+/** An urgent referral waits this long for `remainingMessageCount`, which is null after that. */
+const remainingCountTimeoutMs = 1000;
+
 export async function answerMessage(
   { database, quota, assistant }: AssistantServices,
   sender: Sender,
@@ -29,8 +33,11 @@ export async function answerMessage(
   const { language } = request;
   const referral = findReferral(request.message);
   if (isUrgentReferral(referral)) {
-    // Not even a database outage withholds the emergency line.
-    const remainingMessageCount = await quota.readRemainingCount(sender).catch(() => null);
+    // A database outage must neither withhold nor delay the emergency line.
+    const remainingMessageCount = await Promise.race([
+      quota.readRemainingCount(sender).catch(() => null),
+      setTimeout(remainingCountTimeoutMs, null, { ref: false }),
+    ]);
     return buildResponse({ referral }, language, remainingMessageCount);
   }
   if (referral) {

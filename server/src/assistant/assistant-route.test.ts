@@ -1,7 +1,10 @@
 import { referralTexts } from '@pilas/core/assistant';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished } from 'vitest';
 import { modelReplyText, setUpAssistantFixture } from '../../test/assistant-fixture.ts';
 import { createBarcode } from '../../test/build-product-record.ts';
+import { startDatabaseProxy } from '../../test/tcp-proxy.ts';
+import { createTestServer } from '../../test/test-server.ts';
+import { createPool } from '../database/pool.ts';
 
 const fixture = setUpAssistantFixture();
 const { sendMessage } = fixture;
@@ -87,6 +90,41 @@ describe('without a configured model', () => {
     const api = await fixture.createApi({ assistant: undefined });
 
     expect((await sendMessage({ message: 'No puedo respirar' }, { api })).json().referral).toBe('emergency');
+  });
+});
+
+describe('during a database outage', () => {
+  async function createDisconnectedApi(state) {
+    const proxy = await startDatabaseProxy(fixture.database.url);
+    // Without a statement timeout, a query on a stalled connection never settles.
+    const pool = createPool(proxy.url, { statementTimeoutMs: 0 });
+    const api = await createTestServer(fixture.database, { pool, assistant: fixture.createAssistant() });
+    onTestFinished(async () => {
+      await proxy.close();
+      await api.close();
+      await pool.end();
+    });
+    await api.server.ready();
+    proxy.setState(state);
+    return api;
+  }
+
+  it.each(['refusing', 'stalled'])('gives an emergency referral while the database is %s', async (state) => {
+    const api = await createDisconnectedApi(state);
+
+    const response = await sendMessage({ message: 'No puedo respirar' }, { api });
+
+    expect(response.json()).toEqual({
+      reply: referralTexts.emergency.es,
+      referral: 'emergency',
+      remainingMessageCount: null,
+    });
+  });
+
+  it('answers 503 to an ordinary question', async () => {
+    const api = await createDisconnectedApi('refusing');
+
+    expect((await sendMessage({}, { api })).statusCode).toBe(503);
   });
 });
 
