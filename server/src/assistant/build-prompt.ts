@@ -1,6 +1,7 @@
 import { evaluateAlerts } from '@pilas/core/alerts';
 import type { Product } from '@pilas/core/api';
 import { findCategory } from '@pilas/core/categories';
+import { isUnmoderated } from '@pilas/core/contribution';
 import { listAdditivesByRisk } from '@pilas/core/explanation';
 import type { Language } from '@pilas/core/language';
 import type { ChatCompletionMessageParam } from 'openai/resources/chat/completions';
@@ -41,8 +42,7 @@ function summarizeProduct(product: Product) {
     allergens: product.allergenTags,
     traces: product.traceTags,
     hasIngredientList: product.ingredientsText !== null,
-    awaitsReview:
-      product.hasUnmoderatedIngredients || (product.source === 'community' && product.moderatedAt === null),
+    awaitsReview: product.hasUnmoderatedIngredients || isUnmoderated(product),
   };
 }
 
