@@ -8,6 +8,7 @@ import { useAppContext } from './useAppContext';
 import { useSendQuestion } from './useChat';
 import { useSettings, useUpdateSettings } from './useSettings';
 import { useIsSubscriber } from './useSubscription';
+import { useUnsentQuestion } from './useUnsentQuestion';
 
 function isUrgent(text: string): boolean {
   return isUrgentReferral(findReferral(text));
@@ -22,7 +23,7 @@ export function useAskQuestion(barcode: string, isAwaitingReply: boolean) {
   const { assistantNoticeAccepted } = useSettings();
   const updateSettings = useUpdateSettings();
   const mutateChat = useSendQuestion(barcode);
-  const [draft, setDraft] = useState('');
+  const [draft, setDraft] = useUnsentQuestion(barcode);
   const [heldQuestion, setHeldQuestion] = useState<Question | null>(null);
 
   function sendQuestion(question: Question) {

@@ -1,51 +1,18 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { buildProduct } from '../../../test/fixtures/build-product';
-import { createErrorResponse, createJsonResponse } from '../../test/fakeApi';
-import { enterBarcode, launchApp, pressButton, renderApp } from '../../test/renderApp';
+import { act, screen } from '@testing-library/react-native';
+import {
+  askAndAwaitReply,
+  askQuestion,
+  createReply,
+  navigateToChat,
+  openChat,
+  product,
+  replyText,
+  typeQuestion,
+} from '../../test/chatFlow';
+import { createErrorResponse } from '../../test/fakeApi';
+import { launchApp, pressButton } from '../../test/renderApp';
 
-const product = buildProduct({ ingredientsText: 'Maíz, azúcar.', nutrients: { sugarsG: 30 } });
-const healthProfile = { allergens: ['peanut'], diets: [], conditions: [], avoidedIngredients: [] };
-const replyText = 'It has 30 g of sugars.';
 const emergencyText = 'My throat is closing';
-
-function createReply(remainingMessageCount = 39) {
-  return createJsonResponse({ reply: replyText, referral: null, remainingMessageCount });
-}
-
-async function navigateToChat() {
-  await enterBarcode(product.barcode);
-  await pressButton('Ask the assistant');
-}
-
-async function openChat({ settings = {}, respond = () => createReply(), isSubscriber = true } = {}) {
-  const context = await renderApp({
-    products: [product],
-    isSubscriber,
-    settings: { assistantNoticeAccepted: true, ...settings },
-  });
-  context.fakeApi.addRoute('POST', /^\/assistant$/, respond);
-  await navigateToChat();
-  const listBodies = (path = '/assistant') =>
-    context.fakeApi.requests.filter((request) => request.path === path).map(({ body }) => body);
-  return { ...context, listBodies };
-}
-
-async function askQuestion(text = 'Is it sweet?') {
-  fireEvent.changeText(await screen.findByLabelText('Type your question'), text);
-  await pressButton('Send');
-}
-
-async function askAndAwaitReply(text) {
-  const replyCount = screen.queryAllByText(replyText).length;
-  await askQuestion(text);
-  await waitFor(() => expect(screen.getAllByText(replyText)).toHaveLength(replyCount + 1));
-}
-
-async function toggleProfileSharing() {
-  await pressButton('Chat options');
-  await pressButton(/Share my health profile/, 'switch');
-  await pressButton('Close');
-}
 
 it("heads the chat with the product's name, score and seal count", async () => {
   await openChat();
@@ -108,6 +75,16 @@ it('reports a reply without its question', async () => {
   ]);
 });
 
+it('keeps an unsent question when the chat is reopened', async () => {
+  await openChat();
+  await typeQuestion('Is it salty?');
+  await pressButton('Back');
+
+  await pressButton('Ask the assistant');
+
+  expect(await screen.findByDisplayValue('Is it salty?')).toBeOnTheScreen();
+});
+
 it('deletes the chat after a confirmation', async () => {
   await openChat();
   await askAndAwaitReply();
@@ -117,64 +94,6 @@ it('deletes the chat after a confirmation', async () => {
   await pressButton('Delete this chat');
 
   expect(await screen.findByText('What do you want to know?')).toBeOnTheScreen();
-});
-
-describe('the notice', () => {
-  const settings = { assistantNoticeAccepted: false, healthProfile };
-
-  it('holds the first message', async () => {
-    const { listBodies } = await openChat({ settings });
-
-    await askQuestion();
-    await screen.findByText(/go to an external AI service/);
-
-    expect(listBodies()).toEqual([]);
-  });
-
-  it('keeps the draft when it is closed', async () => {
-    await openChat({ settings });
-    await askQuestion('Is it sweet?');
-
-    await pressButton('Close');
-
-    expect(screen.getByLabelText('Type your question')).toHaveDisplayValue('Is it sweet?');
-  });
-
-  it('does not share the profile when it is accepted', async () => {
-    const { listBodies } = await openChat({ settings });
-    await askQuestion();
-
-    await pressButton('Accept and send');
-    await screen.findByText(replyText);
-
-    expect(listBodies()[0]).not.toHaveProperty('healthProfile');
-  });
-});
-
-describe('the profile toggle', () => {
-  it('sends the profile once it is on', async () => {
-    const { listBodies } = await openChat({ settings: { healthProfile } });
-
-    await toggleProfileSharing();
-    await askAndAwaitReply();
-
-    expect(listBodies()[0].healthProfile).toEqual(healthProfile);
-  });
-
-  it('sends neither the profile nor the replies based on it once it is off', async () => {
-    const { listBodies } = await openChat({ settings: { healthProfile, sharesProfileWithAssistant: true } });
-    await askAndAwaitReply('First');
-
-    await toggleProfileSharing();
-    await askAndAwaitReply('Second');
-
-    expect(listBodies()[1]).toEqual({
-      barcode: product.barcode,
-      message: 'Second',
-      language: 'en',
-      previousMessages: [],
-    });
-  });
 });
 
 describe('a question in flight', () => {

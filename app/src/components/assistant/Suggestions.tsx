@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
-import { defineStyles, radii, spacing } from '../../theme';
-import { AppText, Icon, SectionLabel, Touchable } from '../ui';
+import { View } from 'react-native';
+import { defineStyles, radii } from '../../theme';
+import { AppText, ChipRow, Icon, SectionLabel, Touchable } from '../ui';
 import type { Suggestion } from './listSuggestions';
 
 interface Props {
@@ -30,19 +30,7 @@ export function Suggestions({ suggestions, isCompact, onSelect }: Props) {
     </Touchable>
   ));
 
-  if (isCompact) {
-    return (
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.row}
-        contentContainerStyle={styles.rowContent}
-      >
-        {buttons}
-      </ScrollView>
-    );
-  }
+  if (isCompact) return <ChipRow>{buttons}</ChipRow>;
   return (
     <View style={styles.list}>
       <SectionLabel>{t('assistant.suggestionsLabel')}</SectionLabel>
@@ -53,8 +41,6 @@ export function Suggestions({ suggestions, isCompact, onSelect }: Props) {
 
 const useStyles = defineStyles((colors) => ({
   list: { gap: 8 },
-  row: { marginHorizontal: -spacing.screen },
-  rowContent: { gap: 8, paddingHorizontal: spacing.screen },
   suggestion: {
     flexDirection: 'row',
     alignItems: 'center',
