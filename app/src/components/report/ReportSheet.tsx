@@ -2,7 +2,7 @@ import { maxReportNoteLength, reportResponseSchema, type ReportRequest } from '@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useAppContext } from '../../hooks/useAppContext';
 import { ApiError } from '../../services/apiClient';
 import { AppText, Button, Chip, Notice, Sheet, StateView, TextField } from '../ui';
@@ -29,6 +29,12 @@ export function ReportSheet<Reason extends string>(props: Props<Reason>) {
       setNote('');
     },
   });
+
+  function sendReport() {
+    // A failure notice and the keyboard together would cover the form.
+    Keyboard.dismiss();
+    if (reason) report.mutate(buildRequest(reason, note.trim() || undefined));
+  }
 
   function closeSheet() {
     onClose();
@@ -58,7 +64,7 @@ export function ReportSheet<Reason extends string>(props: Props<Reason>) {
         label={t('report.send')}
         isDisabled={reason === null}
         isBusy={report.isPending}
-        onPress={() => reason && report.mutate(buildRequest(reason, note.trim() || undefined))}
+        onPress={sendReport}
       />
     </>
   );

@@ -17,7 +17,7 @@ export const paywall: typeof spanish = {
   },
   incomplete: {
     title: 'Incomplete product',
-    message: 'It lacks the data for a score. Take three photos and see it without paying.',
+    message: 'We need more data to score it. Take three photos and see it for free.',
     action: 'Complete it for free',
   },
   choosePlan: 'Choose a plan',
