@@ -30,6 +30,7 @@ export function useDraftActions(draft: Draft) {
         extractionStartedAt: Date.now(),
       })),
     retakePhotos: () => applyChanges(() => ({ stage: 'photos', failure: null })),
+    resumeExtraction: () => applyChanges(() => ({ stage: 'extracting', extractionStartedAt: Date.now() })),
     repeatExtraction: () =>
       applyChanges(() => ({ stage: 'extracting', contributionId: null, failure: null })),
     retryTask: () => applyChanges(() => ({ failure: null, extractionStartedAt: Date.now() })),

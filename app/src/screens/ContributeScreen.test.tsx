@@ -88,6 +88,16 @@ describe('extraction', () => {
     expect(screen.getByDisplayValue('Achiras')).toBeOnTheScreen();
   });
 
+  it('fills a manually opened form with an extraction that ended later', async () => {
+    const { contributions } = await openWithResponse({ status: 'processing' });
+    await pressButton('Type the data');
+    contributions.response = sampleReview;
+
+    await pressButton('Fill in from the photos');
+
+    expect(await screen.findByDisplayValue('498')).toBeOnTheScreen();
+  });
+
   it('lets the user type while the photos upload', async () => {
     const context = await createContributionContext();
     context.fakeApi.addRoute('POST', uploadPath, waitForAbort);

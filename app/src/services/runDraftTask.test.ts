@@ -125,6 +125,13 @@ describe('edits after an attempt that published earlier values', () => {
   });
 });
 
+it('returns to the form when the polled contribution is already published', async () => {
+  const context = await createContextWithDraft({ ...submission, stage: 'extracting' });
+  context.contributions.response = { status: 'published', hasPendingCorrection: false };
+
+  expect(await runTask(context)).toMatchObject({ stage: 'review', form: submission.form });
+});
+
 it('downloads the known values of a completion that has no History row', async () => {
   const products = [buildProduct({ barcode, name: 'Achiras' })];
   const context = await createContextWithDraft({ mode: 'complete' }, { products });

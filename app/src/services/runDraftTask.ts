@@ -7,7 +7,7 @@ import { ApiError, ConnectionError, hasErrorCode } from './apiClient';
 import type { AppContext } from './appContext';
 import { fetchContribution, submitContribution, uploadPhotos } from './contributionsApi';
 import { deleteDraftAndPhotos } from './draftPhotos';
-import { startExtractedReview } from './draftReview';
+import { startExtractedReview, startManualReview } from './draftReview';
 import { getDraftTask, getDraftTaskKey } from './draftStatus';
 import { fetchProduct } from './productsApi';
 import { admitProduct, type ScanOutcome } from './scanBarcode';
@@ -99,7 +99,7 @@ async function pollExtraction(
       return { failure: reason === 'moderator' ? 'contributionRejected' : reason };
     }
     case 'published':
-      return { failure: 'alreadySubmitted' };
+      return startManualReview(draft, language);
   }
 }
 

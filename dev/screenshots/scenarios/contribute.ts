@@ -65,8 +65,11 @@ async function captureExtraction(install: ScenarioInstall) {
     emptyDraftReason: 'modelUnavailable',
   });
   restoreRejection();
-  await getButton(t('contribute.actions.retakePhotos')).click();
-  await getButton(t('contribute.capture.submit')).click();
+  await getButton(t('contribute.actions.typeData')).click();
+  await getText(t('contribute.review.manual')).waitFor();
+  await capture('review-manual');
+  await getButton(t('contribute.review.resumeExtraction')).click();
+  await getText(t('contribute.review.notExtracted')).waitFor();
   await getButton(t('contribute.review.submit')).click();
   await getText(t('contribute.review.invalid')).waitFor();
   await capture('review-empty');

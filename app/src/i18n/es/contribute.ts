@@ -164,6 +164,7 @@ export const contribute = {
     extracted: 'Los leyó una IA. Toca una foto y compáralos.',
     notExtracted: 'No pudimos leer las fotos. Copia los datos de la etiqueta.',
     manual: 'Copia los datos de la etiqueta. El nombre y las calorías son obligatorios.',
+    resumeExtraction: 'Llenar desde las fotos',
     repeatExtraction: 'Intentar leerlas de nuevo',
     chooseCategory: 'Elige una categoría',
     searchCategory: 'Buscar categoría',

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDraftActions } from '../../../hooks/useDraftActions';
 import { getBlockingFailure } from '../../../services/draftStatus';
 import type { Draft } from '../../../storage/drafts';
@@ -10,7 +10,7 @@ const temporaryReasons: Draft['formOrigin'][] = ['timeout', 'modelUnavailable', 
 /** Says where the form's values came from, or why its photos were refused. */
 export function ReviewNotice({ draft }: { draft: Draft }) {
   const { t } = useTranslation();
-  const { repeatExtraction } = useDraftActions(draft);
+  const { resumeExtraction, repeatExtraction } = useDraftActions(draft);
   const { formOrigin } = draft;
   const failure = getBlockingFailure(draft);
 
@@ -24,8 +24,20 @@ export function ReviewNotice({ draft }: { draft: Draft }) {
       />
     );
   }
-  if (formOrigin === 'extracted' || formOrigin === 'manual') {
-    return <AppText variant="secondary">{t(`contribute.review.${formOrigin}`)}</AppText>;
+  if (formOrigin === 'extracted') {
+    return <AppText variant="secondary">{t('contribute.review.extracted')}</AppText>;
+  }
+  if (formOrigin === 'manual') {
+    return (
+      <View>
+        <AppText variant="secondary">{t('contribute.review.manual')}</AppText>
+        <TextButton
+          label={t('contribute.review.resumeExtraction')}
+          onPress={resumeExtraction}
+          style={styles.action}
+        />
+      </View>
+    );
   }
   return (
     <Notice icon="create-outline" color="warning" message={t('contribute.review.notExtracted')}>
