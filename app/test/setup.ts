@@ -1,3 +1,5 @@
+// The afterEach below unmounts at once; the library's own waits first, and timers then fire outside act().
+import '@testing-library/react-native/dont-cleanup-after-each';
 import { cleanupAsync, configure } from '@testing-library/react-native';
 import { notifyManager, timeoutManager } from '@tanstack/react-query';
 import { resetFakeCamera } from './fakeCamera';
