@@ -26,6 +26,8 @@ export function useComparedProducts(barcodes: string[]): ComparedProducts {
       }
       return 'admitted';
     },
+    // An earlier outcome, such as the Paywall before a purchase, is never reused.
+    staleTime: 0,
     gcTime: 0,
   });
   const products = useQueries({

@@ -1,11 +1,9 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useAndroidBack } from './useAndroidBack';
 
 /** `selectedBarcodes` is in the order of selection, and null outside selection mode. */
 export function useHistorySelection() {
   const [selectedBarcodes, setSelectedBarcodes] = useState<string[] | null>(null);
-  const isSelecting = selectedBarcodes !== null;
   const startSelection = useCallback(() => setSelectedBarcodes([]), []);
   const endSelection = useCallback(() => setSelectedBarcodes(null), []);
 
@@ -18,16 +16,7 @@ export function useHistorySelection() {
     );
   }, []);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isSelecting || Platform.OS !== 'android') return;
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        endSelection();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isSelecting, endSelection]),
-  );
+  useAndroidBack(selectedBarcodes !== null, endSelection);
 
   return { selectedBarcodes, startSelection, endSelection, toggleBarcode };
 }

@@ -15,6 +15,9 @@ const arepa = buildProduct({ barcode: '9520000000028', name: 'Arepa', ingredient
 const juice = buildProduct({ barcode: '9520000000035', name: 'Jugo', isLiquid: true });
 const healthProfile = { ...emptyHealthProfile, allergens: ['milk'] };
 
+// The list and the tab view update in timers, which would otherwise fire outside act().
+beforeEach(() => jest.useFakeTimers());
+
 async function compareFromHistory(products, options = {}) {
   const context = await renderApp({ history: products.map((product) => ({ product })), ...options });
   await openTab('History');

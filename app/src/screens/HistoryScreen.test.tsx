@@ -14,6 +14,9 @@ const history = [arepa, peanuts, broth].map((product, index) => ({
   scannedAt: Date.now() - index * 1000,
 }));
 
+// The list and the tab view update in timers, which would otherwise fire outside act().
+beforeEach(() => jest.useFakeTimers());
+
 async function openHistory(options = {}) {
   const context = await renderApp({ history, ...options });
   await openTab('History');

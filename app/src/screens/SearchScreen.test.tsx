@@ -1,5 +1,6 @@
 import { emptyHealthProfile } from '@pilas/core/alerts';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { BackHandler, Platform } from 'react-native';
 import { buildProduct } from '../../../test/fixtures/build-product';
 import { createErrorResponse, createJsonResponse, waitForAbort } from '../../test/fakeApi';
 import { openTab, pressButton, renderApp, setAppState } from '../../test/renderApp';
@@ -10,6 +11,9 @@ const yogurt = buildProduct({
   ingredientsText: 'Leche entera.',
 });
 const kumis = buildProduct({ barcode: '9520003000056', name: 'Kumis tradicional' });
+
+// The list and the tab view update in timers, which would otherwise fire outside act().
+beforeEach(() => jest.useFakeTimers());
 
 function createPage(items, nextCursor = null) {
   return createJsonResponse({ items, nextCursor });
@@ -92,6 +96,18 @@ describe('categories', () => {
 
     expect(listParameters().map(({ categoryId }) => categoryId)).toEqual(['dairy', 'kumis']);
   });
+
+  if (Platform.OS === 'android') {
+    it('returns to the categories on the Android back button', async () => {
+      const addListener = jest.spyOn(BackHandler, 'addEventListener');
+      await renderSearch();
+      await pressButton('Beverages');
+
+      await act(async () => addListener.mock.lastCall[1]());
+
+      expect(screen.getByText('Browse by category')).toBeOnTheScreen();
+    });
+  }
 
   it('offers every category when the selected one has no match', async () => {
     await renderSearch(({ categoryId }) => createPage(categoryId ? [] : [yogurt]));

@@ -21,6 +21,9 @@ const products = [
 ];
 const periodStart = getDayStart(Date.now(), -29);
 
+// The list and the tab view update in timers, which would otherwise fire outside act().
+beforeEach(() => jest.useFakeTimers());
+
 async function openSummary(history = products.map((product) => ({ product }))) {
   await renderApp({ history });
   await openTab('History');

@@ -39,7 +39,7 @@ async function captureFailures(install: ScenarioInstall, firstPage: object) {
   failResponses(/cursor=second-page/);
   await typeQuery(install, 'gaseosa');
   await getText(t('search.nextPageFailed')).waitFor();
-  await capture('next-page-failed');
+  await capture('next-page-failed', { isFullLength: true });
 
   failResponses(searchPath);
   await typeQuery(install, 'jugo');

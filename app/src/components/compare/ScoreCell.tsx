@@ -26,7 +26,7 @@ export function ScoreCell({ product, columnCount }: { product: Product; columnCo
         </AppText>
       ) : (
         <AppText {...textProps} variant="secondary" color="text">
-          {describeRating(t, scoreResult)}
+          {t('compare.noScore')}
         </AppText>
       )}
       <AppText {...textProps} variant="secondary">

@@ -1,5 +1,6 @@
 import { Fragment, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useProductLayout } from '../../hooks/useProductLayout';
 import type { TextColor } from '../../theme';
 import { AppText, Card, Divider } from '../ui';
 
@@ -13,6 +14,7 @@ export interface Definition {
 }
 
 export function DefinitionList({ title, definitions }: { title?: string; definitions: Definition[] }) {
+  const { hasLargeText } = useProductLayout();
   return (
     <Card>
       {title && (
@@ -23,9 +25,9 @@ export function DefinitionList({ title, definitions }: { title?: string; definit
       {definitions.map(({ term, description, termColor, graphic, points }, index) => (
         <Fragment key={term}>
           {(title !== undefined || index > 0) && <Divider />}
-          <View accessible style={styles.row}>
+          <View accessible style={hasLargeText ? styles.column : styles.row}>
             {graphic && <View aria-hidden>{graphic}</View>}
-            <View style={styles.text}>
+            <View style={[styles.text, !hasLargeText && styles.textBesideGraphic]}>
               <View style={styles.headline}>
                 <AppText variant="label" color={termColor} style={styles.term}>
                   {term}
@@ -47,7 +49,9 @@ export function DefinitionList({ title, definitions }: { title?: string; definit
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 12 },
-  text: { flex: 1, justifyContent: 'center', gap: 2 },
+  column: { gap: 6 },
+  text: { justifyContent: 'center', gap: 2 },
+  textBesideGraphic: { flex: 1 },
   headline: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
   term: { flexShrink: 1 },
 });

@@ -9,6 +9,9 @@ jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }
 
 const product = buildProduct({ nutrients: { sodiumMg: 360 } });
 
+// The list and the tab view update in timers, which would otherwise fire outside act().
+beforeEach(() => jest.useFakeTimers());
+
 describe('actions', () => {
   it('stores a favorite', async () => {
     const { database } = await openProduct(product);

@@ -2,6 +2,7 @@ import { maxSearchQueryLength } from '@pilas/core/api';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useSearchInput } from '../../hooks/useSearchInput';
 import { spacing } from '../../theme';
 import { SearchField } from '../ui';
@@ -14,6 +15,11 @@ export function ProductSearch() {
   const { input, query, changeInput } = useSearchInput();
   const [categoryId, setCategoryId] = useState<string | null>(null);
   const hasCriteria = input.trim() !== '' || categoryId !== null;
+
+  useAndroidBack(hasCriteria, () => {
+    changeInput('');
+    setCategoryId(null);
+  });
 
   return (
     <>

@@ -6,6 +6,7 @@ export const compare: typeof spanish = {
   best: 'best value',
   legend: 'The best value of each row: a higher score, more fiber and protein, and less of everything else.',
   sections: { score: 'Score', alerts: 'Your alerts', nutrients: 'Nutrients' },
+  noScore: 'No score',
   total: 'In total',
   atLeast: '{{count}} or more',
   present: 'Yes',

@@ -89,8 +89,8 @@ export const product: typeof spanish = {
       'We calculate them from the label ({{basis}}) and the limits of Resolution 810 of 2021. They can differ from those on the package.',
     statuses: { applies: 'Applies', absent: 'Does not apply', unknown: 'Unknown' },
     arithmetic: {
-      percentOfEnergy: '{{amount}} × {{density}} kcal/g ÷ {{energy}} = {{value}}%',
-      mgPerKcal: '{{amount}} ÷ {{energy}} = {{value}} mg/kcal',
+      percentOfEnergy: '{{amount}} × {{density}} kcal/g ÷ {{energy}} =\u00a0{{value}}%',
+      mgPerKcal: '{{amount}} ÷ {{energy}} =\u00a0{{value}}\u00a0mg/kcal',
       mgPer100: '{{value}} mg {{basis}}',
     },
     limitReached: 'Reaches the limit: {{limit}}.',

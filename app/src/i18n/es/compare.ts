@@ -4,6 +4,7 @@ export const compare = {
   best: 'mejor valor',
   legend: 'El mejor valor de cada fila: más puntaje, fibra y proteína, y menos de lo demás.',
   sections: { score: 'Puntaje', alerts: 'Tus alertas', nutrients: 'Nutrientes' },
+  noScore: 'Sin puntaje',
   total: 'En total',
   atLeast: '{{count}} o más',
   present: 'Sí',

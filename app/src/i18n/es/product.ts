@@ -87,8 +87,8 @@ export const product = {
       'Los calculamos con los datos de la etiqueta ({{basis}}) y los límites de la Resolución 810 de 2021. Pueden ser distintos de los del empaque.',
     statuses: { applies: 'Aplica', absent: 'No aplica', unknown: 'Sin dato' },
     arithmetic: {
-      percentOfEnergy: '{{amount}} × {{density}} kcal/g ÷ {{energy}} = {{value}}\u00a0%',
-      mgPerKcal: '{{amount}} ÷ {{energy}} = {{value}} mg/kcal',
+      percentOfEnergy: '{{amount}} × {{density}} kcal/g ÷ {{energy}} =\u00a0{{value}}\u00a0%',
+      mgPerKcal: '{{amount}} ÷ {{energy}} =\u00a0{{value}}\u00a0mg/kcal',
       mgPer100: '{{value}} mg {{basis}}',
     },
     limitReached: 'Alcanza el límite: {{limit}}.',
