@@ -3,7 +3,7 @@ import type { profile as spanish } from '../es/profile';
 export const profile: typeof spanish = {
   title: 'Profile & Alerts',
   introduction: 'Choose what you avoid and we flag it on every product. It is stored only on your phone.',
-  caution: 'No alert does not mean safe: recipes change. Always read the package.',
+  caution: 'A product with no alert may still be unsafe for you: recipes change. Always read the package.',
   groups: {
     allergens: { title: 'Allergies', description: 'We also alert you when the label declares traces.' },
     diets: { title: 'Diets', description: 'We alert you when a product has:' },
