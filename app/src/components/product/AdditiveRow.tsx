@@ -20,23 +20,26 @@ export function AdditiveRow({ additive, onPress }: { additive: ListedAdditive; o
       onPress={onPress}
       style={styles.row}
     >
-      <View style={styles.content}>
-        <AppText variant="label">{name}</AppText>
-        <View style={styles.details}>
-          <AppText variant="secondary" style={[styles.subtitle, { flexBasis: minSubtitleWidth * fontScale }]}>
-            {subtitle}
-          </AppText>
-          <AdditiveRiskBadge risk={additive.risk} />
-        </View>
+      <View style={styles.headline}>
+        <AppText variant="label" style={styles.name}>
+          {name}
+        </AppText>
+        <Icon name="chevron-forward" size={18} color="textSecondary" />
       </View>
-      <Icon name="chevron-forward" size={18} color="textSecondary" />
+      <View style={styles.details}>
+        <AppText variant="secondary" style={[styles.subtitle, { flexBasis: minSubtitleWidth * fontScale }]}>
+          {subtitle}
+        </AppText>
+        <AdditiveRiskBadge risk={additive.risk} />
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  content: { flex: 1 },
+  row: { gap: 2 },
+  headline: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  name: { flex: 1 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
   subtitle: { flexGrow: 1, flexShrink: 1 },
 });

@@ -2,9 +2,10 @@ import { displayedAlternativeCount, type Product } from '@pilas/core/api';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useCompleteSnapshot, useIsCompletingSnapshot } from '../../hooks/useSnapshot';
-import { radii, spacing } from '../../theme';
-import { AppText, Notice, Skeleton, TextButton } from '../ui';
-import { AlternativeCard, alternativeCardWidth } from './AlternativeCard';
+import { spacing } from '../../theme';
+import { AppText, Notice, TextButton } from '../ui';
+import { AlternativeCard } from './AlternativeCard';
+import { AlternativesSkeleton } from './AlternativesSkeleton';
 import { SectionHeading } from './SectionHeading';
 
 interface Props {
@@ -24,14 +25,7 @@ export function AlternativesSection({ product, alternatives, storedAlternatives 
     if (product.categoryId === null) {
       return <AppText color="textSecondary">{t('product.alternatives.uncategorized')}</AppText>;
     }
-    if (storedAlternatives === null && isLoading) {
-      return (
-        <View accessible role="progressbar" aria-label={t('common.loading')} style={styles.skeletons}>
-          <Skeleton width={alternativeCardWidth} height={190} radius={radii.row} />
-          <Skeleton width={alternativeCardWidth} height={190} radius={radii.row} />
-        </View>
-      );
-    }
+    if (storedAlternatives === null && isLoading) return <AlternativesSkeleton />;
     if (storedAlternatives === null) {
       return (
         <Notice
@@ -82,7 +76,6 @@ export function AlternativesSection({ product, alternatives, storedAlternatives 
 
 const styles = StyleSheet.create({
   section: { gap: 10, paddingVertical: 4 },
-  skeletons: { flexDirection: 'row', gap: 10, marginRight: -spacing.screen, overflow: 'hidden' },
   retry: { alignSelf: 'flex-start', marginBottom: -10 },
   carousel: { marginHorizontal: -spacing.screen },
   carouselContent: { gap: 10, paddingHorizontal: spacing.screen },
