@@ -19,7 +19,7 @@ export function createJpeg(background = 'orange', width = 64, height = 48): Prom
 }
 
 /** Builds the body of `POST /contributions`. A photo set to null in `overrides` is left out. */
-export async function buildUploadForm(barcode: string, overrides: Record<string, Buffer | null> = {}) {
+async function buildUploadForm(barcode: string, overrides: Record<string, Buffer | null> = {}) {
   const jpeg = await createJpeg();
   const photos = { frontPhoto: jpeg, nutritionPhoto: jpeg, ingredientsPhoto: jpeg, ...overrides };
   const form = new FormData();

@@ -1,6 +1,4 @@
 import { classifyBarcode } from '@pilas/core/barcode';
-import { useIsFocused } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { BarcodeCamera } from '../components/scanner/BarcodeCamera';
@@ -9,8 +7,7 @@ import { ScannerHeader } from '../components/scanner/ScannerHeader';
 import { Button, Screen, StateView } from '../components/ui';
 import { useAppContext } from '../hooks/useAppContext';
 import { useBarcodeReader } from '../hooks/useBarcodeReader';
-import { useCameraAccess } from '../hooks/useCameraAccess';
-import { useIsForeground } from '../hooks/useIsForeground';
+import { useCamera } from '../hooks/useCamera';
 import { useSettings } from '../hooks/useSettings';
 import { useRootNavigation } from '../navigation/routes';
 
@@ -19,11 +16,8 @@ export function ScannerScreen() {
   const navigation = useRootNavigation();
   const { services } = useAppContext();
   const { soundOn } = useSettings();
-  const { access, requestAccess } = useCameraAccess();
-  const [hasCameraFailed, setHasCameraFailed] = useState(false);
-  const isFocused = useIsFocused();
-  const isCameraActive = useIsForeground() && isFocused;
-  const handleRead = useBarcodeReader(isCameraActive, openBarcode);
+  const { unavailableReason, isActive, enableCamera, reportMountError } = useCamera();
+  const handleRead = useBarcodeReader(isActive, openBarcode);
 
   function openBarcode(keys: [string, ...string[]]) {
     Keyboard.dismiss();
@@ -35,31 +29,25 @@ export function ScannerScreen() {
     else navigation.navigate('NotFound', { barcode: keys[0] });
   }
 
-  const cameraState = hasCameraFailed ? 'failed' : access;
-  if (cameraState === 'granted' || cameraState === 'loading') {
+  if (unavailableReason === null) {
     return (
       <BarcodeCamera
-        isActive={isCameraActive && cameraState === 'granted'}
+        isActive={isActive}
         onRead={handleRead}
         onTypedBarcode={openBarcode}
-        onMountError={() => setHasCameraFailed(true)}
+        onMountError={reportMountError}
       />
     );
   }
 
-  const cameraActions = {
-    undecided: requestAccess,
-    denied: () => void services.openSystemSettings(),
-    failed: () => setHasCameraFailed(false),
-  };
   return (
     <Screen header={<ScannerHeader />} footer={<ManualEntry onSubmit={openBarcode} />}>
       <StateView
-        scene={cameraState === 'undecided' ? 'camera' : 'cameraDenied'}
-        title={t(`scanner.camera.${cameraState}.title`)}
-        message={t(`scanner.camera.${cameraState}.message`)}
+        scene={unavailableReason === 'undecided' ? 'camera' : 'cameraDenied'}
+        title={t(`scanner.camera.${unavailableReason}.title`)}
+        message={t(`scanner.camera.${unavailableReason}.message`)}
       >
-        <Button label={t(`scanner.camera.${cameraState}.action`)} onPress={cameraActions[cameraState]} />
+        <Button label={t(`scanner.camera.${unavailableReason}.action`)} onPress={enableCamera} />
       </StateView>
     </Screen>
   );

@@ -22,7 +22,7 @@ export const failureRemedies = {
   installBlocked: 'none',
 } as const satisfies Record<DraftFailure, string>;
 
-export function isRetriedAutomatically(failure: DraftFailure): boolean {
+function isRetriedAutomatically(failure: DraftFailure): boolean {
   return failureRemedies[failure] === 'automaticRetry';
 }
 

@@ -4,8 +4,8 @@ import { findCategory } from '../categories/index.ts';
 import { maxNutrientAmounts, unknownNutrientAmounts } from '../nutrients/index.ts';
 import { mapNutrients } from './label-units.ts';
 
-export const maxDraftTextLengths = { name: 120, brand: 80, quantity: 40, ingredientsText: 4000 } as const;
-export const maxServingSize = 5000;
+const maxDraftTextLengths = { name: 120, brand: 80, quantity: 40, ingredientsText: 4000 } as const;
+const maxServingSize = 5000;
 
 /** The `message` of a field's validation issue is one of these codes, which the app translates. */
 export const draftIssueCodes = [

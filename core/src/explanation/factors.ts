@@ -2,7 +2,7 @@ import { bonusKeys, penaltyKeys, type Factor, type FactorKey, type ScoreResult }
 
 export type ScoredResult = Extract<ScoreResult, { status: 'scored' }>;
 
-export const levelBands = ['low', 'moderate', 'high', 'veryHigh'] as const;
+const levelBands = ['low', 'moderate', 'high', 'veryHigh'] as const;
 export type LevelBand = (typeof levelBands)[number];
 
 const maxReasonCount = 2;

@@ -2,8 +2,8 @@ import type { Product } from '../api/products.ts';
 import { removeFloatError } from '../nutrients/index.ts';
 import { parseQuantity, type Quantity } from '../quantity/index.ts';
 
-export const sugarsGramsPerTeaspoon = 4;
-export const dailySodiumLimitMg = 2000;
+const sugarsGramsPerTeaspoon = 4;
+const dailySodiumLimitMg = 2000;
 
 export interface Portion extends Quantity {
   kind: 'per100' | 'serving' | 'package';

@@ -11,7 +11,7 @@ import {
   type DailyCounter,
 } from '../model/daily-counter.ts';
 
-export const addressDailyMessageLimit = 2000;
+const addressDailyMessageLimit = 2000;
 
 /** 24 bits. All IPv4 addresses can be hashed in minutes, so a longer hash would identify one; this leaves 256. */
 const addressHashLength = 6;

@@ -38,7 +38,7 @@ export async function importCatalog(
   return counts;
 }
 
-export function convertLine(line: Buffer, format: ExportFormat, allCountries: boolean): LineResult {
+function convertLine(line: Buffer, format: ExportFormat, allCountries: boolean): LineResult {
   if (!allCountries && format.isForeignLine(line)) return { status: 'skipped', reason: 'otherCountry' };
   // A replacement character inside "maní" would hide an allergen.
   if (!isUtf8(line)) return { status: 'skipped', reason: 'invalidEncoding' };

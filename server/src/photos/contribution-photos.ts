@@ -12,7 +12,7 @@ type PhotoVariant = (typeof photoVariants)[number];
 
 const deletionBatchSize = 1000;
 
-export function getPhotoKey(contributionId: string, variant: PhotoVariant): string {
+function getPhotoKey(contributionId: string, variant: PhotoVariant): string {
   return `${contributionId}-${variant}.jpg`;
 }
 

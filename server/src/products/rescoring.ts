@@ -21,7 +21,7 @@ const pollIntervalMs = 5000;
  * The row locks keep concurrent writes and other processes off the batch. A product from a newer analyzer is
  * left alone, so that processes of two releases do not undo each other's work.
  */
-export function rescoreBatch(pool: pg.Pool): Promise<number> {
+function rescoreBatch(pool: pg.Pool): Promise<number> {
   return withTransaction(pool, async (client) => {
     const rules = await getCurrentScoringRules(client);
     const { rows: records } = await client.query<ProductRecord>(

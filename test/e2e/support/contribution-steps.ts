@@ -7,7 +7,7 @@ export async function startContribution({ t, enterBarcode, getButton }: Install,
   await getButton(t('contribute.notFound.add')).click();
 }
 
-export async function waitForPhoto({ t, page }: Install, step: PhotoStep) {
+async function waitForPhoto({ t, page }: Install, step: PhotoStep) {
   const name = t('contribute.capture.takenTab', { step: t(`contribute.steps.${step}.tab`) });
   await page.getByRole('tab', { name, disabled: false }).waitFor();
 }

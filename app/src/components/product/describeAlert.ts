@@ -8,14 +8,14 @@ import { joinList } from '../../i18n/joinList';
 /** An alert that has something to report. */
 export type ReportedAlert = Exclude<Alert, { status: 'noMatch' }>;
 
-export function describeAlertTitle(t: TFunction, { rule, status }: ReportedAlert): string {
+function describeAlertTitle(t: TFunction, { rule, status }: ReportedAlert): string {
   const name = getRuleName(t, rule).toLowerCase();
   const namesIngredient = rule.kind === 'allergen' || rule.kind === 'avoidedIngredient';
   if (namesIngredient || status === 'cannotVerify') return t(`product.alerts.${status}`, { name });
   return t(status === 'contains' ? 'product.alerts.ruleContains' : 'product.alerts.ruleTraces', { name });
 }
 
-export function describeAlertEvidence(
+function describeAlertEvidence(
   t: TFunction,
   formatters: Formatters,
   alert: ReportedAlert,

@@ -1,15 +1,15 @@
 import { symbologies } from '@pilas/core/barcode';
 import { CameraView, type BarcodeScanningResult } from 'expo-camera';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet } from 'react-native';
+import { useTorch } from '../../hooks/useTorch';
 import { spacing, ColorSchemeContext } from '../../theme';
-import { IconButton, Screen } from '../ui';
+import { Screen } from '../ui';
 import { AimingGuide } from './AimingGuide';
 import { CameraShade } from './CameraShade';
 import { ManualEntry } from './ManualEntry';
 import { ScannerHeader } from './ScannerHeader';
+import { TorchButton } from './TorchButton';
 
 interface Props {
   /** While false, the camera is unmounted and the torch is off. */
@@ -22,9 +22,7 @@ interface Props {
 const scannerSettings = { barcodeTypes: [...symbologies] };
 
 export function BarcodeCamera({ isActive, onRead, onTypedBarcode, onMountError }: Props) {
-  const { t } = useTranslation();
-  const [isTorchOn, setIsTorchOn] = useState(false);
-  if (!isActive && isTorchOn) setIsTorchOn(false);
+  const { isTorchOn, toggleTorch } = useTorch(isActive);
 
   const preview = isActive && (
     <>
@@ -40,15 +38,7 @@ export function BarcodeCamera({ isActive, onRead, onTypedBarcode, onMountError }
       <CameraShade />
     </>
   );
-  const torchButton = (
-    <IconButton
-      size={54}
-      icon={isTorchOn ? 'flash' : 'flash-outline'}
-      color={isTorchOn ? 'highlight' : 'text'}
-      label={isTorchOn ? t('scanner.torchOff') : t('scanner.torchOn')}
-      onPress={() => setIsTorchOn(!isTorchOn)}
-    />
-  );
+  const torchButton = <TorchButton isOn={isTorchOn} onPress={toggleTorch} />;
 
   return (
     <ColorSchemeContext value="dark">

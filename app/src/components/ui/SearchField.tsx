@@ -23,6 +23,7 @@ export function SearchField(inputProps: Props) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={1.4}
         {...inputProps}
       />
       {inputProps.value !== '' && (

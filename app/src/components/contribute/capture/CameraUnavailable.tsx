@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { CameraUnavailableReason } from '../../../hooks/useCamera';
 import { Button, StateView, TextButton } from '../../ui';
 import { CaptureLayout, type CaptureChrome } from './CaptureLayout';
 
 interface Props extends CaptureChrome {
-  reason: 'undecided' | 'denied' | 'failed';
+  reason: CameraUnavailableReason;
   isSaving: boolean;
   onEnableCamera: () => void;
   onOpenGallery: () => void;

@@ -4,8 +4,10 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PhotoSource } from '../../../hooks/usePhotoCapture';
+import { useTorch } from '../../../hooks/useTorch';
 import { fills } from '../../../theme';
 import { CameraShade } from '../../scanner/CameraShade';
+import { TorchButton } from '../../scanner/TorchButton';
 import { IconButton } from '../../ui';
 import { CaptureCaption } from './CaptureCaption';
 import { CaptureLayout, type CaptureChrome } from './CaptureLayout';
@@ -26,11 +28,8 @@ export function LabelCamera(props: Props) {
   const { t } = useTranslation();
   const cameraRef = useRef<CameraView>(null);
   const [isReady, setIsReady] = useState(false);
-  const [isTorchOn, setIsTorchOn] = useState(false);
-  if (!isActive && (isReady || isTorchOn)) {
-    setIsReady(false);
-    setIsTorchOn(false);
-  }
+  if (!isActive && isReady) setIsReady(false);
+  const { isTorchOn, toggleTorch } = useTorch(isActive);
 
   async function takePhoto() {
     const picture = await cameraRef.current?.takePictureAsync({ shutterSound: false });
@@ -60,13 +59,7 @@ export function LabelCamera(props: Props) {
         onPress={onOpenGallery}
       />
       <ShutterButton isReady={isReady} isBusy={isSaving} onPress={() => onCapture(takePhoto)} />
-      <IconButton
-        size={54}
-        icon={isTorchOn ? 'flash' : 'flash-outline'}
-        color={isTorchOn ? 'highlight' : 'text'}
-        label={isTorchOn ? t('scanner.torchOff') : t('scanner.torchOn')}
-        onPress={() => setIsTorchOn(!isTorchOn)}
-      />
+      <TorchButton isOn={isTorchOn} onPress={toggleTorch} />
     </>
   );
 

@@ -1,12 +1,10 @@
 import { photoSteps } from '@pilas/core/contribution';
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useAppContext } from '../../../hooks/useAppContext';
-import { useCameraAccess } from '../../../hooks/useCameraAccess';
-import { useIsForeground } from '../../../hooks/useIsForeground';
+import { useCamera } from '../../../hooks/useCamera';
 import { usePhotoCapture } from '../../../hooks/usePhotoCapture';
 import { findMissingSteps } from '../../../services/draftStatus';
 import type { Draft } from '../../../storage/drafts';
@@ -29,10 +27,8 @@ export function PhotoCapture({ target, draft }: Props) {
   const { services } = useAppContext();
   const photos = draft?.photos ?? {};
   const capture = usePhotoCapture(target, photos);
-  const { access, requestAccess } = useCameraAccess();
-  const [hasCameraFailed, setHasCameraFailed] = useState(false);
+  const { unavailableReason, isActive, enableCamera, reportMountError } = useCamera();
   const isFocused = useIsFocused();
-  const isForeground = useIsForeground();
   const { step, fileName, isSaving } = capture;
   const stepCount = photoSteps.length;
 
@@ -60,32 +56,26 @@ export function PhotoCapture({ target, draft }: Props) {
     return <TakenPhoto {...chrome} step={step} fileName={fileName} onRetake={capture.startRetake} />;
 
   const openGallery = () => capture.addPhoto(services.photoFiles.pickFromGallery);
-  const cameraState = hasCameraFailed ? 'failed' : access;
-  if (cameraState === 'granted' || cameraState === 'loading') {
+  if (unavailableReason === null) {
     return (
       <LabelCamera
         {...chrome}
         step={step}
-        isActive={isFocused && isForeground && cameraState === 'granted'}
+        isActive={isActive}
         isSaving={isSaving}
         onCapture={capture.addPhoto}
         onOpenGallery={openGallery}
-        onMountError={() => setHasCameraFailed(true)}
+        onMountError={reportMountError}
       />
     );
   }
 
-  const cameraActions = {
-    undecided: requestAccess,
-    denied: () => void services.openSystemSettings(),
-    failed: () => setHasCameraFailed(false),
-  };
   return (
     <CameraUnavailable
       {...chrome}
-      reason={cameraState}
+      reason={unavailableReason}
       isSaving={isSaving}
-      onEnableCamera={cameraActions[cameraState]}
+      onEnableCamera={enableCamera}
       onOpenGallery={openGallery}
     />
   );
