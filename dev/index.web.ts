@@ -1,6 +1,5 @@
 // The entry point of the browser preview, which end-to-end tests and screenshots also run.
 import { createDeviceServices } from '@pilas/app/src/services/createDeviceServices';
-import type { AppServices } from '@pilas/app/src/services/types';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { getApiUrl } from './api-url.ts';
@@ -8,16 +7,10 @@ import { createStoredBilling } from './billing/stored-billing.ts';
 import { prepareBarcodeDecoder } from './browser/barcode-decoder.ts';
 import { createLoggedDeviceCalls } from './browser/device-calls.ts';
 import { emulateFontScale } from './browser/font-scale.ts';
+import { monitorDatabase } from './browser/local-database.ts';
 import { browserPhotoFiles } from './browser/photo-files.ts';
 import { readPreviewOptions } from './browser/preview-options.ts';
 import { DevApp } from './dev-app.tsx';
-
-declare global {
-  interface Window {
-    /** Lets tests, screenshots and benchmarks write History rows that would take days to scan. */
-    openLocalDatabase: AppServices['openDatabase'];
-  }
-}
 
 const { apiUrl, fontScale, hasBillingControl } = readPreviewOptions();
 prepareBarcodeDecoder();
@@ -27,10 +20,10 @@ const deviceServices = createDeviceServices(apiUrl ?? getApiUrl(location.hostnam
 const services = {
   ...deviceServices,
   ...createLoggedDeviceCalls(deviceServices),
+  openDatabase: monitorDatabase(deviceServices.openDatabase),
   billing: createStoredBilling(),
   photoFiles: browserPhotoFiles,
 };
 window.fakeBilling = services.billing;
-window.openLocalDatabase = services.openDatabase;
 
 registerRootComponent(() => createElement(DevApp, { services, hasBillingControl }));

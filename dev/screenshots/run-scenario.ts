@@ -3,6 +3,7 @@ import type { Language } from '@pilas/core/language';
 import { startApiServer } from '../../test/e2e/support/api-server.ts';
 import { openInstall, type Install } from '../../test/e2e/support/install.ts';
 import { phoneScreens } from '../../test/e2e/support/phone-screen.ts';
+import { listControlFaults } from './audit-controls.ts';
 import { captureScreen } from './capture-screen.ts';
 import { writeContactSheets, type Screenshot } from './contact-sheet.ts';
 import type { Selection } from './parse-filters.ts';
@@ -34,6 +35,7 @@ export async function runScenario(run: ScenarioRun): Promise<void> {
   const { scenario }: { scenario: Scenario } = await import(`./scenarios/${scenarioName}.ts`);
   const variants = listVariants(run);
   const installs: Install[] = [];
+  const failures: string[] = [];
   const server = await startApiServer();
 
   async function captureVariants(install: Install, stateName: string, options: CaptureOptions = {}) {
@@ -44,6 +46,7 @@ export async function runScenario(run: ScenarioRun): Promise<void> {
       const filePath = path.join(outputDirectory, scenarioName, name, `${stateName}.png`);
       await captureScreen(install.page, filePath, options.isFullLength ?? false);
       screenshots.push({ stateName, filePath });
+      failures.push(...(await listControlFaults(install.page)));
     }
     // The scenario's steps run at one width, whichever filters are set.
     await install.setWidth(390);
@@ -61,7 +64,6 @@ export async function runScenario(run: ScenarioRun): Promise<void> {
     },
   };
 
-  const failures: string[] = [];
   try {
     await scenario(context);
   } catch (error) {
@@ -80,5 +82,5 @@ export async function runScenario(run: ScenarioRun): Promise<void> {
   }
 
   failures.push(...installs.flatMap((install) => install.pageErrors));
-  if (failures.length > 0) throw new Error(failures.join('\n'));
+  if (failures.length > 0) throw new Error([...new Set(failures)].join('\n'));
 }

@@ -4,6 +4,7 @@ import path from 'node:path';
 import type { Browser, Locator, Page } from 'playwright-core';
 import { billingStorageKey } from '../../../dev/billing/stored-billing.ts';
 import { deviceCallPrefix } from '../../../dev/browser/device-calls.ts';
+import type {} from '../../../dev/browser/local-database.ts';
 import type { FakeStoreState } from '../../fakes/fake-billing.ts';
 import { launchBrowser } from '../../launch-browser.ts';
 import { controlApiNetwork, type ApiNetwork } from './api-network.ts';
@@ -113,7 +114,10 @@ export async function openInstall(urls: InstallUrls, options: InstallOptions = {
     },
     showBarcode: (barcode) => updateCameraVideo(videoPath, barcode),
     updateStore: (changes) => page.evaluate((state) => window.fakeBilling.updateState(state), changes),
-    restartApp: async () => void (await page.reload()),
+    async restartApp() {
+      await page.evaluate(async () => void (await window.waitForIdleDatabase()));
+      await page.reload();
+    },
     setTheme: (colorScheme) => page.emulateMedia({ colorScheme }),
     setWidth: (newWidth) => emulatePhoneScreen(page, session, newWidth),
     async close() {

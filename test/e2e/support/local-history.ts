@@ -1,16 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import type { SqlConnection, SqlExecutor, SqlValue } from '@pilas/app/src/storage/database.ts';
+import type { SqlExecutor, SqlValue } from '@pilas/app/src/storage/database.ts';
 import { saveScanRecord, setFavorite } from '@pilas/app/src/storage/scanRecords.ts';
 import { installIdHeader, productSchema, type Product } from '@pilas/core/api';
 import type { Locator } from 'playwright-core';
 import type { Install } from './install.ts';
-
-declare global {
-  interface Window {
-    /** Set by the browser preview's entry point. */
-    openLocalDatabase: () => Promise<SqlConnection>;
-  }
-}
 
 export interface HistorySeed {
   product: Product;
@@ -30,7 +23,7 @@ export async function fetchCatalogProduct(apiUrl: string, barcode: string): Prom
 /** Runs `statements` in one transaction on the app's SQLite database. The app keeps its cached queries. */
 export async function runStatementsWithoutRestart({ page }: Install, statements: Statement[]): Promise<void> {
   await page.evaluate(async (statements) => {
-    const connection = await window.openLocalDatabase();
+    const connection = await window.waitForIdleDatabase();
     await connection.execAsync('BEGIN');
     for (const [sql, parameters] of statements) await connection.runAsync(sql, parameters);
     await connection.execAsync('COMMIT');

@@ -6,8 +6,8 @@ import { AppText, Icon, Touchable } from '../ui';
 import { AdditiveRiskBadge } from './AdditiveRiskBadge';
 import { describeAdditive } from './describeAdditive';
 
-/** In points at a font scale of 1. The badge moves below a subtitle that would be narrower. */
-const minSubtitleWidth = 100;
+/** In points at a font scale of 1. The badge moves below a name that would be narrower. */
+const minTextWidth = 124;
 
 export function AdditiveRow({ additive, onPress }: { additive: ListedAdditive; onPress: () => void }) {
   const { t } = useTranslation();
@@ -20,26 +20,20 @@ export function AdditiveRow({ additive, onPress }: { additive: ListedAdditive; o
       onPress={onPress}
       style={styles.row}
     >
-      <View style={styles.headline}>
-        <AppText variant="label" style={styles.name}>
-          {name}
-        </AppText>
-        <Icon name="chevron-forward" size={18} color="textSecondary" />
-      </View>
-      <View style={styles.details}>
-        <AppText variant="secondary" style={[styles.subtitle, { flexBasis: minSubtitleWidth * fontScale }]}>
-          {subtitle}
-        </AppText>
+      <View style={styles.content}>
+        <View style={[styles.text, { flexBasis: minTextWidth * fontScale }]}>
+          <AppText variant="label">{name}</AppText>
+          <AppText variant="secondary">{subtitle}</AppText>
+        </View>
         <AdditiveRiskBadge risk={additive.risk} />
       </View>
+      <Icon name="chevron-forward" size={18} color="textSecondary" />
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 2 },
-  headline: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  name: { flex: 1 },
-  details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 2 },
-  subtitle: { flexGrow: 1, flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: 6, rowGap: 4 },
+  text: { flexGrow: 1, flexShrink: 1 },
 });

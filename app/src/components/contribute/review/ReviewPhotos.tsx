@@ -46,5 +46,6 @@ export function ReviewPhotos({ photos }: { photos: Draft['photos'] }) {
 
 const styles = StyleSheet.create({
   container: { gap: 8, paddingHorizontal: spacing.screen, paddingBottom: 8 },
-  closeButton: { position: 'absolute', top: 8, right: 8 },
+  // On the left, where a nutrition table has the row names and not the values.
+  closeButton: { position: 'absolute', top: 8, left: 8 },
 });
