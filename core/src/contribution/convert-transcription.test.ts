@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { buildCell, buildTranscription } from '../../../test/fixtures/build-transcription.ts';
 import { convertTranscription, emptyDraft } from './index.ts';
 
-function convert(overrides) {
+function convertLabel(overrides) {
   return convertTranscription(buildTranscription(overrides));
 }
 
@@ -23,7 +23,7 @@ describe('convertTranscription', () => {
     ['sugarsG', '<5', 'g', 'sugarsG', null],
     ['sugarsG', '12', 'kcal', 'sugarsG', null],
   ])('converts %s "%s" %s to %s %s', (nutrient, value, unit, key, expectedAmount) => {
-    const { extracted } = convert({ cells: [buildCell(nutrient, value, unit)] });
+    const { extracted } = convertLabel({ cells: [buildCell(nutrient, value, unit)] });
 
     expect(extracted.nutrients[key]).toBe(expectedAmount);
   });
@@ -34,7 +34,7 @@ describe('convertTranscription', () => {
       buildCell('sugarsG', '<0,5', 'g', 'perServing'),
     ];
 
-    const { extracted } = convert({ cells, servingSize: { value: '5', unit: 'g' } });
+    const { extracted } = convertLabel({ cells, servingSize: { value: '5', unit: 'g' } });
 
     expect(extracted.nutrients).toMatchObject({ energyKcal: 400, sugarsG: null });
   });
@@ -42,11 +42,11 @@ describe('convertTranscription', () => {
   it('prefers printed kcal to converted kJ', () => {
     const cells = [buildCell('energyKcal', '398', 'kcal'), buildCell('energyKcal', '1674', 'kJ')];
 
-    expect(convert({ cells }).extracted.nutrients.energyKcal).toBe(398);
+    expect(convertLabel({ cells }).extracted.nutrients.energyKcal).toBe(398);
   });
 
   it('converts a serving column to 100 g', () => {
-    const extraction = convert({
+    const extraction = convertLabel({
       servingSize: { value: '30', unit: 'g' },
       cells: [
         buildCell('energyKcal', '150', 'kcal', 'perServing'),
@@ -61,7 +61,7 @@ describe('convertTranscription', () => {
   });
 
   it('prefers the per-100 column and returns the serving column for comparison', () => {
-    const extraction = convert({
+    const extraction = convertLabel({
       servingSize: { value: '30', unit: 'g' },
       cells: [buildCell('sodiumMg', '140', 'mg', 'perServing'), buildCell('sodiumMg', '1.840', 'mg')],
     });
@@ -73,13 +73,13 @@ describe('convertTranscription', () => {
   });
 
   it('leaves per-serving amounts unknown without a serving size', () => {
-    const { extracted } = convert({ cells: [buildCell('energyKcal', '150', 'kcal', 'perServing')] });
+    const { extracted } = convertLabel({ cells: [buildCell('energyKcal', '150', 'kcal', 'perServing')] });
 
     expect(extracted.nutrients.energyKcal).toBeNull();
   });
 
   it('states a powder that makes 250 ml as prepared', () => {
-    const { extracted } = convert({
+    const { extracted } = convertLabel({
       servingSize: { value: '13', unit: 'g' },
       preparedServingMl: '250',
       cells: [buildCell('sugarsG', '22', 'g', 'perServing'), buildCell('proteinG', '9', 'g', 'per100g')],
@@ -93,19 +93,19 @@ describe('convertTranscription', () => {
   });
 
   it('marks a per-100 ml column as liquid', () => {
-    const { extracted } = convert({ cells: [buildCell('energyKcal', '26', 'kcal', 'per100ml')] });
+    const { extracted } = convertLabel({ cells: [buildCell('energyKcal', '26', 'kcal', 'per100ml')] });
 
     expect(extracted).toMatchObject({ isLiquid: true, preparation: 'asSold' });
   });
 
   it('reads "no es fuente significativa" as zero', () => {
-    const { extracted } = convert({ insignificantNutrients: ['transFatG'] });
+    const { extracted } = convertLabel({ insignificantNutrients: ['transFatG'] });
 
     expect(extracted.nutrients).toMatchObject({ transFatG: 0, satFatG: null });
   });
 
   it('drops an unknown category and characters that cannot be stored', () => {
-    const { extracted } = convert({ categoryId: 'unlisted', name: ' Pan\0 \ud800', brand: ' ' });
+    const { extracted } = convertLabel({ categoryId: 'unlisted', name: ' Pan\0 \ud800', brand: ' ' });
 
     expect(extracted).toEqual({ ...emptyDraft, name: 'Pan' });
   });

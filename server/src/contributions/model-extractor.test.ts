@@ -17,18 +17,18 @@ afterEach(async () => {
   await modelServer.close();
 });
 
-function transcribe({ apiKey = 'test-key', timeoutMs = 10_000 } = {}) {
+function transcribePhotos({ apiKey = 'test-key', timeoutMs = 10_000 } = {}) {
   const client = createModelClient({ baseUrl: modelServer.baseUrl, apiKey });
   return createModelExtractor(client, 'vision-model', timeoutMs).transcribeLabel(photos);
 }
 
 describe('createModelExtractor', () => {
   it("returns the model's transcription", async () => {
-    expect(await transcribe()).toEqual({ status: 'completed', value: sampleTranscription });
+    expect(await transcribePhotos()).toEqual({ status: 'completed', value: sampleTranscription });
   });
 
   it('sends the key, the model and a strict schema', async () => {
-    await transcribe();
+    await transcribePhotos();
 
     expect(modelServer.requests).toMatchObject([
       {
@@ -42,7 +42,7 @@ describe('createModelExtractor', () => {
   });
 
   it('sends the photos as user content, apart from the instructions', async () => {
-    await transcribe();
+    await transcribePhotos();
 
     const [system, user] = modelServer.requests[0].body.messages;
     expect(system).toMatchObject({
@@ -60,7 +60,7 @@ describe('createModelExtractor', () => {
     vi.stubEnv('OPENAI_API_KEY', 'unrelated-key');
     vi.stubEnv('OPENAI_ORG_ID', 'unrelated-organization');
 
-    await transcribe({ apiKey: '' });
+    await transcribePhotos({ apiKey: '' });
 
     expect(JSON.stringify(modelServer.requests[0].headers)).not.toMatch(/unrelated|authorization/);
   });
@@ -77,13 +77,13 @@ describe('createModelExtractor', () => {
   ])('fails after one call on %s', async (_description, reply, reason) => {
     modelServer.setReply(reply);
 
-    expect(await transcribe()).toMatchObject({ status: 'failed', reason });
+    expect(await transcribePhotos()).toMatchObject({ status: 'failed', reason });
     expect(modelServer.requests).toHaveLength(1);
   });
 
   it.each(['noResponse', 'stalledBody'])('times out on %s', async (kind) => {
     modelServer.setReply({ kind });
 
-    expect(await transcribe({ timeoutMs: 200 })).toEqual({ status: 'failed', reason: 'timeout' });
+    expect(await transcribePhotos({ timeoutMs: 200 })).toEqual({ status: 'failed', reason: 'timeout' });
   });
 });

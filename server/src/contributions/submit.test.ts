@@ -24,7 +24,7 @@ function expireReservations() {
 }
 
 describe('submitting a new product', () => {
-  it('acceptance check 6: Not found', async () => {
+  it('publishes a submitted product to other installs', async () => {
     expect((await contributor.getProduct(barcode)).status).toBe(404);
     const { id } = (await contributor.upload(barcode)).body;
     const { extracted } = await contributor.waitForExtraction(id);

@@ -10,37 +10,39 @@ beforeAll(async () => {
 
 afterAll(() => database.drop());
 
-function increment(scope, limit, time?) {
+function incrementCounter(scope, limit, time?) {
   return incrementDailyCount(database.pool, { scope }, limit, time && new Date(time));
 }
 
 describe('daily counters', () => {
   it('grants exactly the limit to concurrent callers', async () => {
-    const results = await Promise.all(Array.from({ length: 20 }, () => increment('concurrent', 7)));
+    const results = await Promise.all(Array.from({ length: 20 }, () => incrementCounter('concurrent', 7)));
 
     expect(results.filter(Boolean)).toHaveLength(7);
   });
 
   it('grants nothing with a limit of 0', async () => {
-    expect(await increment('disabled', 0)).toBeNull();
+    expect(await incrementCounter('disabled', 0)).toBeNull();
   });
 
   it('resets at midnight in Bogotá, not in UTC', async () => {
-    await increment('midnight', 1, '2026-03-01T23:00:00Z');
+    await incrementCounter('midnight', 1, '2026-03-01T23:00:00Z');
 
-    expect(await increment('midnight', 1, '2026-03-02T04:59:59Z')).toBeNull();
-    expect(await increment('midnight', 1, '2026-03-02T05:00:00Z')).toMatchObject({ day: '2026-03-02' });
+    expect(await incrementCounter('midnight', 1, '2026-03-02T04:59:59Z')).toBeNull();
+    expect(await incrementCounter('midnight', 1, '2026-03-02T05:00:00Z')).toMatchObject({
+      day: '2026-03-02',
+    });
   });
 
   it('grants a decremented count again', async () => {
-    await decrementDailyCount(database.pool, await increment('refund', 1));
+    await decrementDailyCount(database.pool, await incrementCounter('refund', 1));
 
-    expect(await increment('refund', 1)).toMatchObject({ count: 1 });
+    expect(await incrementCounter('refund', 1)).toMatchObject({ count: 1 });
   });
 
   it('deletes only past days', async () => {
-    await increment('past', 1, '2020-01-01');
-    await increment('today', 1);
+    await incrementCounter('past', 1, '2020-01-01');
+    await incrementCounter('today', 1);
 
     await deletePastDailyCounts(database.pool);
 

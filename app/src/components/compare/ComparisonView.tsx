@@ -1,6 +1,6 @@
 import { isProfileEmpty } from '@pilas/core/alerts';
 import type { Product } from '@pilas/core/api';
-import { compareProducts, decideVerdict } from '@pilas/core/comparison';
+import { compareProducts, decideRecommendation } from '@pilas/core/comparison';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -19,18 +19,18 @@ import {
   describeNutrientBasis,
   describePresenceCell,
 } from './describeCells';
-import { describeVerdict, getDistinctName } from './describeVerdict';
+import { describeRecommendation, getDistinctName } from './describeRecommendation';
 import { NutrientsCard } from './NutrientsCard';
 import { ProductColumns } from './ProductColumns';
 import { ScoreCell } from './ScoreCell';
-import { VerdictNotice } from './VerdictNotice';
+import { RecommendationNotice } from './RecommendationNotice';
 
 export function ComparisonView({ products }: { products: Product[] }) {
   const { t } = useTranslation();
   const profile = useActiveProfile();
   const areAlertsOff = !isProfileEmpty(useSettings().healthProfile) && isProfileEmpty(profile);
   const comparison = useMemo(() => compareProducts(products, profile), [products, profile]);
-  const verdict = useMemo(() => decideVerdict(products, profile), [products, profile]);
+  const recommendation = useMemo(() => decideRecommendation(products, profile), [products, profile]);
   const distinctBases = [...new Set(comparison.bases.map((basis) => describeNutrientBasis(t, basis)))];
 
   const header = (
@@ -42,8 +42,8 @@ export function ComparisonView({ products }: { products: Product[] }) {
 
   return (
     <Screen header={header}>
-      <View style={styles.verdict}>
-        <VerdictNotice {...describeVerdict(t, verdict, products)} />
+      <View style={styles.recommendation}>
+        <RecommendationNotice {...describeRecommendation(t, recommendation, products)} />
       </View>
       {areAlertsOff && (
         <Notice
@@ -116,7 +116,7 @@ export function ComparisonView({ products }: { products: Product[] }) {
 }
 
 const styles = StyleSheet.create({
-  verdict: { paddingTop: 10 },
+  recommendation: { paddingTop: 10 },
   legend: { flexDirection: 'row', gap: 8 },
   legendText: { flex: 1 },
 });

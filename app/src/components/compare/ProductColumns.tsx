@@ -6,7 +6,7 @@ import { useRootNavigation } from '../../navigation/routes';
 import { defineStyles, spacing } from '../../theme';
 import { ProductThumbnail } from '../summary';
 import { AppText, Touchable } from '../ui';
-import { getDistinctName } from './describeVerdict';
+import { getDistinctName } from './describeRecommendation';
 import { tableMetrics } from './tableMetrics';
 
 const shortScreenHeight = 700;

@@ -22,7 +22,7 @@ export const compare: typeof spanish = {
   basis: 'Values',
   preparedBasis: '{{basis}}, as prepared',
   mixedBases: 'These values have different bases ({{bases}}), so we do not mark the best of each nutrient.',
-  verdict: {
+  recommendation: {
     titles: { winner: 'Result', caution: 'Watch out', tie: 'A tie', undecided: 'No winner' },
     byReasons: '{{name}} is the better choice, with {{reasons}}.',
     byScore: '{{name}} is the better choice, with the highest score: {{score}} out of 100.',

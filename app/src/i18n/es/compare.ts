@@ -21,7 +21,7 @@ export const compare = {
   preparedBasis: '{{basis}}, ya preparado',
   mixedBases:
     'Estos valores no están en la misma base ({{bases}}), así que no marcamos el mejor de cada nutriente.',
-  verdict: {
+  recommendation: {
     titles: { winner: 'Resultado', caution: 'Pilas con esto', tie: 'Empate', undecided: 'Sin ganador' },
     byReasons: 'La mejor opción es {{name}}, por tener {{reasons}}.',
     byScore: 'La mejor opción es {{name}}, con el puntaje más alto: {{score}} de 100.',

@@ -1,12 +1,12 @@
 import type { Product } from '@pilas/core/api';
-import type { RankedProduct, Verdict } from '@pilas/core/comparison';
+import type { RankedProduct, Recommendation } from '@pilas/core/comparison';
 import type { FactorKey } from '@pilas/core/scoring';
 import type { TFunction } from 'i18next';
 import { getProductName, getRuleName } from '../../i18n/describeProduct';
 import { joinList } from '../../i18n/joinList';
 import { summarizeAlerts } from '../summary/AlertMarker';
 
-export interface VerdictText {
+export interface RecommendationText {
   tone: 'winner' | 'caution' | 'alert' | 'tie' | 'undecided';
   sentence: string;
   /** Qualifications that `sentence` does not already state. */
@@ -29,26 +29,37 @@ export function getDistinctName(t: TFunction, product: Product, products: Produc
   return `${name} (${hasDistinctBrand ? product.brand : product.barcode})`;
 }
 
-export function describeVerdict(t: TFunction, verdict: Verdict, products: Product[]): VerdictText {
+export function describeRecommendation(
+  t: TFunction,
+  recommendation: Recommendation,
+  products: Product[],
+): RecommendationText {
   const getName = (product: Product) => getDistinctName(t, product, products);
-  const unscoredNames = joinList(t, verdict.unscoredProducts.map(getName));
-  if (verdict.kind === 'undecided') {
+  const unscoredNames = joinList(t, recommendation.unscoredProducts.map(getName));
+  if (recommendation.kind === 'undecided') {
     return {
       tone: 'undecided',
-      sentence: t('compare.verdict.undecided', { names: unscoredNames }),
+      sentence: t('compare.recommendation.undecided', { names: unscoredNames }),
       notes: [],
     };
   }
 
   const text =
-    verdict.kind === 'tie'
-      ? describeTie(t, verdict.leaders, verdict.score, getName)
-      : describeWinner(t, verdict.winner, verdict.reasons, getName(verdict.winner.product));
+    recommendation.kind === 'tie'
+      ? describeTie(t, recommendation.leaders, recommendation.score, getName)
+      : describeWinner(
+          t,
+          recommendation.winner,
+          recommendation.reasons,
+          getName(recommendation.winner.product),
+        );
   const notes = [...text.notes];
-  if (verdict.productWithoutAlerts) {
-    notes.push(t('compare.verdict.notes.withoutAlerts', { name: getName(verdict.productWithoutAlerts) }));
+  if (recommendation.productWithoutAlerts) {
+    notes.push(
+      t('compare.recommendation.notes.withoutAlerts', { name: getName(recommendation.productWithoutAlerts) }),
+    );
   }
-  if (unscoredNames) notes.push(t('compare.verdict.notes.unscored', { names: unscoredNames }));
+  if (unscoredNames) notes.push(t('compare.recommendation.notes.unscored', { names: unscoredNames }));
   return { ...text, notes };
 }
 
@@ -57,7 +68,7 @@ function describeTie(
   leaders: RankedProduct[],
   score: number,
   getName: (product: Product) => string,
-): VerdictText {
+): RecommendationText {
   const names = joinList(
     t,
     leaders.map(({ product }) => getName(product)),
@@ -65,11 +76,15 @@ function describeTie(
   const notes = leaders.flatMap(({ product, alerts }) => {
     const name = getName(product);
     const alert = summarizeAlerts(t, alerts)?.text;
-    const alertNotes = alert ? [t('compare.verdict.notes.alert', { name, alert })] : [];
+    const alertNotes = alert ? [t('compare.recommendation.notes.alert', { name, alert })] : [];
     return [...alertNotes, ...listProvisionalNotes(t, product, name)];
   });
   const hasAlerts = leaders.some(({ alerts }) => alerts.length > 0);
-  return { tone: hasAlerts ? 'caution' : 'tie', sentence: t('compare.verdict.tie', { names, score }), notes };
+  return {
+    tone: hasAlerts ? 'caution' : 'tie',
+    sentence: t('compare.recommendation.tie', { names, score }),
+    notes,
+  };
 }
 
 /** A winner with an alert or a provisional score is never called the better choice. */
@@ -78,7 +93,7 @@ function describeWinner(
   winner: RankedProduct,
   reasons: FactorKey[],
   name: string,
-): VerdictText {
+): RecommendationText {
   const { product, score, alerts } = winner;
   const status = summarizeAlerts(t, alerts)?.status;
   if (status) {
@@ -87,28 +102,28 @@ function describeWinner(
       .map(({ rule }) => getRuleName(t, rule).toLowerCase());
     return {
       tone: status === 'contains' ? 'alert' : 'caution',
-      sentence: t(`compare.verdict.${status}`, { name, rules: joinList(t, ruleNames) }),
+      sentence: t(`compare.recommendation.${status}`, { name, rules: joinList(t, ruleNames) }),
       notes: listProvisionalNotes(t, product, name),
     };
   }
   if (product.scoreDetails.isProvisional) {
-    return { tone: 'caution', sentence: t('compare.verdict.provisional', { name }), notes: [] };
+    return { tone: 'caution', sentence: t('compare.recommendation.provisional', { name }), notes: [] };
   }
 
   const reasonList = joinList(
     t,
-    reasons.map((key) => t(`compare.verdict.reasons.${key}`)),
+    reasons.map((key) => t(`compare.recommendation.reasons.${key}`)),
   );
   const sealCount = product.scoreResult.seals.length;
   return {
     tone: 'winner',
     sentence: reasonList
-      ? t('compare.verdict.byReasons', { name, reasons: reasonList })
-      : t('compare.verdict.byScore', { name, score }),
-    notes: sealCount > 0 ? [t('compare.verdict.notes.seals', { count: sealCount })] : [],
+      ? t('compare.recommendation.byReasons', { name, reasons: reasonList })
+      : t('compare.recommendation.byScore', { name, score }),
+    notes: sealCount > 0 ? [t('compare.recommendation.notes.seals', { count: sealCount })] : [],
   };
 }
 
 function listProvisionalNotes(t: TFunction, product: Product, name: string): string[] {
-  return product.scoreDetails.isProvisional ? [t('compare.verdict.notes.provisional', { name })] : [];
+  return product.scoreDetails.isProvisional ? [t('compare.recommendation.notes.provisional', { name })] : [];
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { AppText, Notice } from '../ui';
-import type { VerdictText } from './describeVerdict';
+import type { RecommendationText } from './describeRecommendation';
 
 const appearances = {
   winner: { icon: 'trophy', color: 'selected', title: 'winner' },
@@ -10,11 +10,11 @@ const appearances = {
   undecided: { icon: 'help-circle', color: 'textSecondary', title: 'undecided' },
 } as const;
 
-export function VerdictNotice({ tone, sentence, notes }: VerdictText) {
+export function RecommendationNotice({ tone, sentence, notes }: RecommendationText) {
   const { t } = useTranslation();
   const { icon, color, title } = appearances[tone];
   return (
-    <Notice icon={icon} color={color} title={t(`compare.verdict.titles.${title}`)}>
+    <Notice icon={icon} color={color} title={t(`compare.recommendation.titles.${title}`)}>
       <AppText>{sentence}</AppText>
       {notes.map((note) => (
         <AppText key={note} variant="secondary">

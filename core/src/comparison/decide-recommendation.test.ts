@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { buildProduct } from '../../../test/fixtures/build-product.ts';
 import { emptyHealthProfile } from '../alerts/index.ts';
-import { decideVerdict } from './decide-verdict.ts';
+import { decideRecommendation } from './decide-recommendation.ts';
 
 const milkProfile = { ...emptyHealthProfile, allergens: ['milk'] };
 const plain = buildProduct({ name: 'Plain' });
@@ -10,62 +10,62 @@ const incomplete = buildProduct({ name: 'Incomplete', nutrients: { sodiumMg: nul
 const withMilk = buildProduct({ name: 'With milk', ingredientsText: 'Maíz, leche.' });
 
 it('names the product with the highest score as the winner', () => {
-  expect(decideVerdict([sweet, plain], emptyHealthProfile).winner.product).toBe(plain);
+  expect(decideRecommendation([sweet, plain], emptyHealthProfile).winner.product).toBe(plain);
 });
 
 it('gives the two factors with the largest lead as reasons', () => {
-  expect(decideVerdict([sweet, plain], emptyHealthProfile).reasons).toEqual(['sugars', 'seals']);
+  expect(decideRecommendation([sweet, plain], emptyHealthProfile).reasons).toEqual(['sugars', 'seals']);
 });
 
 it('gives only reasons that hold against every other product', () => {
   const salty = buildProduct({ nutrients: { sodiumMg: 150 } });
 
-  expect(decideVerdict([plain, sweet, salty], emptyHealthProfile).reasons).toEqual(['sodium']);
+  expect(decideRecommendation([plain, sweet, salty], emptyHealthProfile).reasons).toEqual(['sodium']);
 });
 
 it('does not give an amount that the other product omits as a reason', () => {
   const withFiber = buildProduct({ nutrients: { fiberG: 6, sodiumMg: 90 } });
   const withUnknownFiber = buildProduct({ nutrients: { fiberG: null, sodiumMg: 90 } });
 
-  expect(decideVerdict([withFiber, withUnknownFiber], emptyHealthProfile).reasons).toEqual([]);
+  expect(decideRecommendation([withFiber, withUnknownFiber], emptyHealthProfile).reasons).toEqual([]);
 });
 
 it('gives no nutrient as a reason between 100 g and 100 ml', () => {
   const sweetDrink = buildProduct({ isLiquid: true, nutrients: { sugarsG: 10 } });
 
-  expect(decideVerdict([plain, sweetDrink], emptyHealthProfile).reasons).toEqual(['seals']);
+  expect(decideRecommendation([plain, sweetDrink], emptyHealthProfile).reasons).toEqual(['seals']);
 });
 
 it('reports a tie between the products that share the highest score', () => {
-  expect(decideVerdict([plain, sweet, withMilk], emptyHealthProfile)).toMatchObject({
+  expect(decideRecommendation([plain, sweet, withMilk], emptyHealthProfile)).toMatchObject({
     kind: 'tie',
     leaders: [{ product: plain }, { product: withMilk }],
   });
 });
 
 it('is undecided when only one product has a score', () => {
-  expect(decideVerdict([plain, incomplete], emptyHealthProfile).kind).toBe('undecided');
+  expect(decideRecommendation([plain, incomplete], emptyHealthProfile).kind).toBe('undecided');
 });
 
 it('ranks two scored products and reports the third as unscored', () => {
-  expect(decideVerdict([incomplete, sweet, plain], emptyHealthProfile)).toMatchObject({
+  expect(decideRecommendation([incomplete, sweet, plain], emptyHealthProfile)).toMatchObject({
     winner: { product: plain },
     unscoredProducts: [incomplete],
   });
 });
 
 it('reports the alert that the winner triggers', () => {
-  expect(decideVerdict([withMilk, sweet], milkProfile).winner.alerts).toMatchObject([
+  expect(decideRecommendation([withMilk, sweet], milkProfile).winner.alerts).toMatchObject([
     { rule: { id: 'milk' } },
   ]);
 });
 
 it('offers the product without alerts when the winner triggers one', () => {
-  expect(decideVerdict([withMilk, sweet], milkProfile).productWithoutAlerts).toBe(sweet);
+  expect(decideRecommendation([withMilk, sweet], milkProfile).productWithoutAlerts).toBe(sweet);
 });
 
 it('does not offer a product that cannot be verified', () => {
   const unverified = buildProduct({ ingredientsText: null, nutrients: { sugarsG: 20 } });
 
-  expect(decideVerdict([withMilk, unverified], milkProfile).productWithoutAlerts).toBeNull();
+  expect(decideRecommendation([withMilk, unverified], milkProfile).productWithoutAlerts).toBeNull();
 });

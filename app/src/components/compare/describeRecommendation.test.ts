@@ -1,8 +1,8 @@
 import { emptyHealthProfile } from '@pilas/core/alerts';
-import { decideVerdict } from '@pilas/core/comparison';
+import { decideRecommendation } from '@pilas/core/comparison';
 import { buildProduct } from '../../../../test/fixtures/build-product';
 import { createI18n } from '../../i18n/createI18n';
-import { describeVerdict } from './describeVerdict';
+import { describeRecommendation } from './describeRecommendation';
 
 const { t } = createI18n();
 const milkProfile = { ...emptyHealthProfile, allergens: ['milk'] };
@@ -12,7 +12,7 @@ const broth = { name: 'Caldo', nutrients: { sodiumMg: null } };
 
 function describeLabels(labels, profile = emptyHealthProfile) {
   const products = labels.map(buildProduct);
-  const { sentence, notes } = describeVerdict(t, decideVerdict(products, profile), products);
+  const { sentence, notes } = describeRecommendation(t, decideRecommendation(products, profile), products);
   return [sentence, ...notes].join(' ');
 }
 
@@ -64,5 +64,7 @@ it('names the tied product that triggers an alert', () => {
 it('uses the caution tone for a tie with an alert', () => {
   const products = [arepa, { name: 'Pandebono', ingredientsText: 'Maíz, queso.' }].map(buildProduct);
 
-  expect(describeVerdict(t, decideVerdict(products, milkProfile), products).tone).toBe('caution');
+  expect(describeRecommendation(t, decideRecommendation(products, milkProfile), products).tone).toBe(
+    'caution',
+  );
 });

@@ -17,14 +17,14 @@ export interface RankedProduct {
   alerts: Alert[];
 }
 
-export type VerdictOutcome =
+export type RecommendationOutcome =
   /** Fewer than two products have a score. */
   | { kind: 'undecided' }
   | { kind: 'tie'; score: number }
   /** `reasons` are the factors in which the winner beats every other scored product, largest lead first. */
   | { kind: 'winner'; winner: RankedProduct; reasons: FactorKey[] };
 
-export type Verdict = VerdictOutcome & {
+export type Recommendation = RecommendationOutcome & {
   /** The products with the highest score; empty when undecided. */
   leaders: RankedProduct[];
   unscoredProducts: Product[];
@@ -32,7 +32,7 @@ export type Verdict = VerdictOutcome & {
   productWithoutAlerts: Product | null;
 };
 
-export function decideVerdict(products: readonly Product[], profile: HealthProfile): Verdict {
+export function decideRecommendation(products: readonly Product[], profile: HealthProfile): Recommendation {
   const ranking = rankProducts(products, profile);
   const unscoredProducts = products.filter(({ scoreResult }) => scoreResult.status !== 'scored');
   const [first, ...others] = ranking;
@@ -43,7 +43,7 @@ export function decideVerdict(products: readonly Product[], profile: HealthProfi
   const leaders = ranking.filter(({ score }) => score === first.score);
   const hasLeaderAlerts = leaders.some(({ alerts }) => alerts.length > 0);
   const fallback = hasLeaderAlerts ? ranking.find(({ alerts }) => alerts.length === 0) : undefined;
-  const outcome: VerdictOutcome =
+  const outcome: RecommendationOutcome =
     leaders.length > 1
       ? { kind: 'tie', score: first.score }
       : { kind: 'winner', winner: first, reasons: listReasons(first, others) };
